@@ -1,0 +1,5 @@
+export interface Favorite {
+  recipeId: string;
+  /** ISO timestamp. */
+  createdAt: string;
+}
