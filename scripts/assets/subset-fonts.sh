@@ -2,7 +2,9 @@
 # Writes the font subsets and their licenses to assets/fonts. Requires fonttools; PYTHON selects the interpreter.
 set -euo pipefail
 
-OUTPUT_DIRECTORY="$(cd "$(dirname "$0")/../../assets/fonts" && pwd)"
+PYTHON="${PYTHON:-python3}"
+SCRIPT_DIRECTORY="$(cd "$(dirname "$0")" && pwd)"
+OUTPUT_DIRECTORY="$SCRIPT_DIRECTORY/../../assets/fonts"
 UNICODE_RANGES=(
   0020-007E 00A0-017F                                                 # Basic Latin, Latin-1, Latin Extended-A
   0186 0189 0190 0254 0256 025B 03B5                                  # Ɔ Ɖ Ɛ ɔ ɖ ɛ, and ε, often typed for ɛ
@@ -25,7 +27,7 @@ unpack_package() {
 
 # Arguments: path in the unpacked package, output file name. `ccmp`, `mark` and `mkmk` position the tone marks.
 subset_font() {
-  "${PYTHON:-python3}" -m fontTools.subset "package/$1" \
+  "$PYTHON" -m fontTools.subset "package/$1" \
     --unicodes="${UNICODE_RANGES[*]}" \
     --layout-features=ccmp,kern,mark,mkmk,tnum \
     --name-IDs+=13,14,16,17 \
@@ -36,6 +38,7 @@ subset_font() {
 unpack_package inter@0.4.3 Inter-OFL.txt
 subset_font 400Regular/Inter_400Regular.ttf Inter-Regular.ttf
 subset_font 600SemiBold/Inter_600SemiBold.ttf Inter-SemiBold.ttf
+"$PYTHON" "$SCRIPT_DIRECTORY/add_open_o_anchors.py" "$OUTPUT_DIRECTORY"/Inter-*.ttf
 
 unpack_package noto-serif@0.4.2 NotoSerif-OFL.txt
 subset_font 700Bold/NotoSerif_700Bold.ttf NotoSerif-Bold.ttf
