@@ -9,7 +9,8 @@ export const RECIPE_TABLES = `
     difficulty INTEGER NOT NULL CHECK (difficulty BETWEEN 1 AND 3),
     prepMin INTEGER NOT NULL CHECK (prepMin BETWEEN 0 AND 1440),
     cookMin INTEGER NOT NULL CHECK (cookMin BETWEEN 0 AND 1440),
-    totalMin INTEGER GENERATED ALWAYS AS (prepMin + cookMin) STORED,
+    -- Not a generated column: SQLite never treats an index as covering a query that reads one.
+    totalMin INTEGER NOT NULL CHECK (totalMin = prepMin + cookMin),
     servings INTEGER NOT NULL CHECK (servings BETWEEN 1 AND 20),
     country TEXT,
     isBeninese INTEGER NOT NULL,
@@ -22,9 +23,18 @@ export const RECIPE_TABLES = `
     moodTags TEXT NOT NULL, -- JSON array
     aliases TEXT NOT NULL, -- JSON array
     servedWith TEXT NOT NULL, -- JSON array of recipe ids
-    description TEXT
+    description TEXT,
+    moodTagMask INTEGER NOT NULL,
+    searchName TEXT NOT NULL,
+    searchNames TEXT NOT NULL, -- JSON array: the search text of the name, then of each alias
+    searchIngredients TEXT NOT NULL
   );
   CREATE INDEX recipesByCategory ON recipes (category, isBeninese DESC) WHERE archivedAt IS NULL;
+  -- Covers every column that a search filters or sorts on, in the order that breaks ties.
+  CREATE INDEX recipesForSearch ON recipes (
+    isBeninese DESC, nameNormalized, id,
+    searchNames, searchIngredients, moodTagMask, totalMin, difficulty, category, source, searchName
+  ) WHERE archivedAt IS NULL;
 
   CREATE TABLE ingredients (
     id INTEGER PRIMARY KEY,
@@ -35,6 +45,7 @@ export const RECIPE_TABLES = `
     unit TEXT,
     name TEXT NOT NULL,
     nameNormalized TEXT NOT NULL,
+    searchName TEXT NOT NULL,
     UNIQUE (recipeId, position)
   );
 

@@ -1,0 +1,68 @@
+import {normalizeText} from '../text/normalizeText';
+import {getEditDistance} from './editDistance';
+import {getSubstringPatterns, matchesPatterns, toSearchText} from './searchPatterns';
+import {splitAtWords} from './splitAtWords';
+
+const MAX_QUERY_LENGTH = 120;
+const MAX_RESPELLING_COUNT = 12;
+const MIN_WORD_LENGTH = 3;
+
+interface Spelling {
+  text: string;
+  distance: number;
+}
+
+/** Maps each normalized word to its first spelling. Whole names count too, so "gbomadessi" gives "gboma dessi". */
+const buildVocabulary = (names: string[]): Map<string, string> => {
+  const spellings = new Set<string>();
+  for (const name of names) {
+    const lowercaseName = name.toLowerCase();
+    splitAtWords(lowercaseName).forEach((token) => spellings.add(token));
+    spellings.add(lowercaseName);
+  }
+  const vocabulary = new Map<string, string>();
+  for (const spelling of spellings) {
+    const word = normalizeText(spelling);
+    if (word.length >= MIN_WORD_LENGTH && !vocabulary.has(word)) {
+      vocabulary.set(word, spelling);
+    }
+  }
+  return vocabulary;
+};
+
+const keepNearest = (spellings: Spelling[]): Spelling[] =>
+  spellings.sort((first, second) => first.distance - second.distance).slice(0, MAX_RESPELLING_COUNT);
+
+const listTokenSpellings = (token: string, vocabulary: Map<string, string>): Spelling[] => {
+  const unchanged = {text: token, distance: 0};
+  const typedWord = normalizeText(token);
+  if (typedWord.length < MIN_WORD_LENGTH) {
+    return [unchanged];
+  }
+  const maxDistance = typedWord.length <= 4 ? 1 : 2;
+  const corrections = [...vocabulary]
+    .filter(([word]) => word !== typedWord && Math.abs(word.length - typedWord.length) <= maxDistance)
+    .map(([word, text]) => ({text, distance: getEditDistance(typedWord, word)}))
+    .filter(({distance}) => distance <= maxDistance);
+  const patterns = getSubstringPatterns(typedWord);
+  const isKnown = [...vocabulary.keys()].some((word) => matchesPatterns(toSearchText(word), patterns));
+  return keepNearest(isKnown || corrections.length === 0 ? [unchanged, ...corrections] : corrections);
+};
+
+/** Other spellings of `query` made of the words of `names`, nearest first; equally near ones follow `names`. */
+export const listRespellings = (query: string, names: string[]): string[] => {
+  if (query.length > MAX_QUERY_LENGTH) {
+    return [];
+  }
+  const vocabulary = buildVocabulary(names);
+  let respellings: Spelling[] = [{text: '', distance: 0}];
+  for (const token of splitAtWords(query.trim())) {
+    const tokenSpellings = listTokenSpellings(token, vocabulary);
+    respellings = keepNearest(
+      respellings.flatMap((head) =>
+        tokenSpellings.map(({text, distance}) => ({text: head.text + text, distance: head.distance + distance})),
+      ),
+    );
+  }
+  return respellings.filter(({distance}) => distance > 0).map(({text}) => text);
+};
