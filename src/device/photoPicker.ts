@@ -8,3 +8,7 @@ export interface PhotoPicker {
   /** Android may kill the app while the camera is open. Returns whether such a photo was waiting. */
   recoverPendingPhoto(destinationPath: string): Promise<boolean>;
 }
+
+/** The longer side of a stored photo, in pixels. */
+export const MAX_PHOTO_DIMENSION = 1280;
+export const PHOTO_JPEG_QUALITY = 0.8;

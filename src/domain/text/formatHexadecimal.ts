@@ -1,0 +1,3 @@
+/** Two lowercase digits for each byte of `buffer`. */
+export const formatHexadecimal = (buffer: ArrayBuffer): string =>
+  Array.from(new Uint8Array(buffer), (byte) => byte.toString(16).padStart(2, '0')).join('');
