@@ -15,7 +15,7 @@ ingredients:
   - {quantity: 1, unit: kg, name: poulet}
   - {quantity: 350, unit: g, name: farine de maïs}
   - {quantity: 5, name: tomates}
-  - {quantity: 2, unit: tbsp, name: concentré de tomate}
+  - {quantity: 35, unit: g, name: concentré de tomate}
   - {quantity: 2, name: oignons rouges}
   - {quantity: 3, unit: gousse, name: ail}
   - {quantity: 15, unit: g, name: gingembre}

@@ -17,7 +17,7 @@ ingredients:
   - {quantity: 1.5, unit: l, name: eau}
   - {quantity: 1.5, unit: tsp, name: sel}
   - {quantity: 4, name: œufs}
-  - {quantity: 2, unit: brin, name: persil}
+  - {quantity: 0.25, unit: botte, name: persil}
 steps:
   - text: Triez le niébé, rouge de préférence, et mettez-le à tremper largement couvert.
     timerMin: 240

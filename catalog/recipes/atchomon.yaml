@@ -17,8 +17,8 @@ ingredients:
   - {quantity: 70, unit: g, name: beurre}
   - {quantity: 2, name: œufs}
   - {quantity: 8, unit: cl, name: lait}
-  - {quantity: 0.5, unit: tsp, name: muscade}
-  - {quantity: 1, unit: pincée, name: sel}
+  - {quantity: 4, unit: pincée, name: muscade}
+  - {quantity: 0.25, unit: tsp, name: sel}
   - {quantity: 75, unit: cl, name: huile de friture}
 steps:
   - text: Mélangez la farine de blé, le sucre, la muscade et le sel.

@@ -20,7 +20,7 @@ ingredients:
   - {quantity: 3, name: œufs}
   - {quantity: 80, unit: g, name: raisins secs}
   - {quantity: 3, unit: tbsp, name: chutney de mangue}
-  - {quantity: 2, unit: tbsp, name: curry}
+  - {quantity: 6, unit: tsp, name: curry}
   - {quantity: 1, unit: tsp, name: curcuma}
   - {quantity: 2, unit: tbsp, name: vinaigre}
   - {quantity: 3, unit: feuille, name: laurier}

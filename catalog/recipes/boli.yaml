@@ -14,7 +14,7 @@ servedWith: [poisson-braise]
 ingredients:
   - {quantity: 4, name: bananes plantains}
   - {quantity: 120, unit: g, name: arachides grillées}
-  - {quantity: 1, unit: pincée, name: sel}
+  - {quantity: 0.25, unit: tsp, name: sel}
 steps:
   - text: Allumez le charbon dehors et attendez des braises douces, grises de cendre. À défaut, préchauffez le gril du four.
   - text: Choisissez des bananes plantains jaunes, tachées de noir mais encore fermes. Coupez les bouts, fendez la peau et retirez-la.

@@ -16,7 +16,7 @@ ingredients:
   - {quantity: 1.2, unit: l, name: eau}
   - {quantity: 2, unit: tige, name: citronnelle}
   - {quantity: 50, unit: g, name: sucre}
-  - {quantity: 1, unit: pincée, name: sel}
+  - {quantity: 0.25, unit: tsp, name: sel}
   - {quantity: 12, unit: cl, name: lait concentré}
   - {quantity: 60, unit: g, name: arachides grillées}
 steps:

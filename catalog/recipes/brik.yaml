@@ -20,8 +20,8 @@ ingredients:
   - {quantity: 1, unit: tbsp, name: câpres}
   - {quantity: 1, name: citron}
   - {quantity: 30, unit: cl, name: huile de friture}
-  - {quantity: 1, unit: pincée, name: sel}
-  - {quantity: 1, unit: pincée, name: poivre}
+  - {quantity: 0.25, unit: tsp, name: sel}
+  - {quantity: 0.25, unit: tsp, name: poivre}
 steps:
   - text: Hachez très finement l’oignon et le persil. Mélangez-les avec le thon en conserve bien égoutté, les câpres, le sel et le poivre.
   - text: Chauffez l’huile de friture à 170 °C dans une large sauteuse remplie au tiers au plus. Ne la laissez jamais sans surveillance.

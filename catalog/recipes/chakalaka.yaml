@@ -21,7 +21,7 @@ ingredients:
   - {quantity: 3, unit: gousse, name: ail}
   - {quantity: 15, unit: g, name: gingembre}
   - {quantity: 1, quantityMax: 2, name: piments verts}
-  - {quantity: 1.5, unit: tbsp, name: curry}
+  - {quantity: 4, unit: tsp, name: curry}
   - {quantity: 2, unit: brin, name: thym}
   - {quantity: 4, unit: cl, name: huile}
   - {quantity: 0.75, unit: tsp, name: sel}

@@ -12,7 +12,7 @@ cookMin: 155
 servings: 6
 servedWith: [riz-blanc, moyo]
 ingredients:
-  - {quantity: 500, unit: g, name: haricots rouges}
+  - {quantity: 500, unit: g, name: haricots rouges secs}
   - {quantity: 500, unit: g, name: bœuf}
   - {quantity: 300, unit: g, name: porc}
   - {quantity: 4, name: tomates}
@@ -25,7 +25,7 @@ ingredients:
   - {quantity: 1.5, unit: l, name: eau}
   - {quantity: 2, unit: tsp, name: sel}
 steps:
-  - text: La veille, mettez les haricots rouges à tremper au frais, largement couverts, pour une dizaine d’heures.
+  - text: La veille, mettez les haricots rouges secs à tremper au frais, largement couverts, pour une dizaine d’heures.
   - text: "Égouttez-les, rincez-les et faites-les bouillir à gros bouillons dans l’eau pendant trente minutes. N’abrégez pas : mal cuits, ils sont toxiques."
     timerMin: 30
   - text: Pendant ce temps, coupez le bœuf et le porc en gros cubes. Faites-les brunir dans l’huile, en plusieurs fois, dans une cocotte.

@@ -15,7 +15,7 @@ ingredients:
   - {quantity: 2000, unit: g, name: épaule d’agneau}
   - {quantity: 100, unit: g, name: beurre}
   - {quantity: 5, unit: gousse, name: ail}
-  - {quantity: 2, unit: tbsp, name: cumin}
+  - {quantity: 6, unit: tsp, name: cumin}
   - {quantity: 2, unit: tsp, name: paprika}
   - {quantity: 400, unit: g, name: semoule de couscous}
   - {quantity: 80, unit: cl, name: eau}

@@ -16,7 +16,7 @@ ingredients:
   - {quantity: 4, unit: gousse, name: ail}
   - {quantity: 30, unit: g, name: gingembre}
   - {quantity: 1, name: piment vert}
-  - {quantity: 6, unit: brin, name: persil}
+  - {quantity: 0.5, unit: botte, name: persil}
   - {quantity: 1.5, unit: tsp, name: sel}
   - {quantity: 2, name: citrons verts}
   - {quantity: 6, unit: cl, name: huile}

@@ -16,7 +16,7 @@ ingredients:
   - {quantity: 4, quantityMax: 8, name: piments oiseaux}
   - {quantity: 3, name: citrons}
   - {quantity: 6, unit: gousse, name: ail}
-  - {quantity: 2, unit: tbsp, name: paprika}
+  - {quantity: 6, unit: tsp, name: paprika}
   - {quantity: 2, unit: feuille, name: laurier}
   - {quantity: 8, unit: cl, name: huile}
   - {quantity: 2, unit: tsp, name: sel}

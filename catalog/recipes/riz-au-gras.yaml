@@ -14,10 +14,10 @@ ingredients:
   - {quantity: 600, unit: g, name: riz}
   - {quantity: 800, unit: g, name: bœuf}
   - {quantity: 5, name: tomates}
-  - {quantity: 3, unit: tbsp, name: concentré de tomate}
+  - {quantity: 50, unit: g, name: concentré de tomate}
   - {quantity: 2, name: oignons}
   - {quantity: 3, name: carottes}
-  - {quantity: 0.5, name: chou}
+  - {quantity: 400, unit: g, name: chou blanc}
   - {quantity: 3, unit: gousse, name: ail}
   - {quantity: 15, unit: g, name: gingembre}
   - {quantity: 2, unit: feuille, name: laurier}
@@ -33,7 +33,7 @@ steps:
     timerMin: 10
   - text: Ajoutez l’eau, le laurier et le sel. Couvrez et laissez mijoter jusqu’à ce que la viande soit presque tendre.
     timerMin: 45
-  - text: Pelez les carottes et coupez-les en tronçons, puis le chou en quartiers. Cuisez-les dans la sauce, à couvert, jusqu’à ce que le couteau y entre.
+  - text: Pelez les carottes et coupez-les en tronçons, puis le chou blanc en quartiers. Cuisez-les dans la sauce, à couvert, jusqu’à ce que le couteau y entre.
     timerMin: 15
   - text: Pendant ce temps, mesurez le riz avec un bol, puis rincez-le jusqu’à ce qu’il ne blanchisse plus et égouttez-le.
   - text: Retirez viande et légumes. Gardez dans la cocotte un bol et demi de bouillon par bol de grains, en complétant au besoin.

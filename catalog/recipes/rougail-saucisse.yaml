@@ -21,7 +21,7 @@ ingredients:
   - {quantity: 3, unit: brin, name: thym}
   - {quantity: 2, unit: cl, name: huile}
   - {name: eau}
-  - {quantity: 1, unit: pincée, name: sel}
+  - {quantity: 0.25, unit: tsp, name: sel}
 steps:
   - text: Piquez les saucisses fumées, couvrez-les d’eau froide et faites-les bouillir pour les dessaler.
     timerMin: 10

@@ -12,7 +12,7 @@ cookMin: 25
 servings: 4
 servedWith: [akassa, pate-blanche, piron]
 ingredients:
-  - {quantity: 1, unit: kg, name: tilapia}
+  - {quantity: 2, name: tilapias}
   - {quantity: 5, name: tomates}
   - {quantity: 1, name: oignon}
   - {quantity: 2, unit: gousse, name: ail}
@@ -23,7 +23,7 @@ ingredients:
   - {quantity: 40, unit: cl, name: eau}
   - {quantity: 1.5, unit: tsp, name: sel}
 steps:
-  - text: Faites écailler et vider le tilapia. Coupez-le en darnes épaisses et entaillez la queue.
+  - text: Faites écailler et vider les tilapias. Coupez-les en darnes épaisses et entaillez les queues.
   - text: Frottez les morceaux avec le jus du citron vert et la moitié du sel. Gardez-les au frais.
   - text: Écrasez les tomates avec l’oignon, l’ail et le gingembre.
   - text: Versez cette purée dans une marmite large avec l’eau, l’huile rouge et le reste du sel. Faites bouillir jusqu’à ce que la mousse disparaisse.

@@ -13,7 +13,7 @@ servedWith: [pate-blanche, riz-blanc, piron, akassa]
 ingredients:
   - {quantity: 600, unit: g, name: bœuf}
   - {quantity: 8, name: tomates}
-  - {quantity: 1, unit: tbsp, name: concentré de tomate}
+  - {quantity: 20, unit: g, name: concentré de tomate}
   - {quantity: 2, name: oignons}
   - {quantity: 3, unit: gousse, name: ail}
   - {quantity: 15, unit: g, name: gingembre}

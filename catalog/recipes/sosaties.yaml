@@ -16,7 +16,7 @@ ingredients:
   - {quantity: 160, unit: g, name: abricots secs}
   - {quantity: 3, name: oignons rouges}
   - {quantity: 3, unit: gousse, name: ail}
-  - {quantity: 1.5, unit: tbsp, name: curry}
+  - {quantity: 4, unit: tsp, name: curry}
   - {quantity: 4, unit: tbsp, name: confiture d’abricots}
   - {quantity: 5, unit: tbsp, name: vinaigre}
   - {quantity: 3, unit: feuille, name: laurier}
