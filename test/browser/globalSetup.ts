@@ -1,1 +1,1 @@
-export default () => undefined;
+export {exportPreview as default} from './exportPreview';

@@ -1,0 +1,28 @@
+import {openExpoSqlConnection} from '../../src/device/expoSqlConnection';
+import type {Services} from '../../src/redux/services';
+import {openBlobStore} from './blobStore';
+import {createBrowserFileStore} from './browserFileStore';
+import {browserLinkOpener} from './browserLinkOpener';
+import {createBrowserNotificationScheduler} from './browserNotificationScheduler';
+import {createBrowserPhotoPicker} from './browserPhotoPicker';
+import {createBrowserScreenWakeLock} from './browserScreenWakeLock';
+import {createBrowserSharingService} from './browserSharingService';
+import {browserSpeechEngine} from './browserSpeechEngine';
+import {stubRecipeSource} from './stubRecipeSource';
+
+/** The app's own SQLite adapter, and a stand-in for each capability that a browser lacks. */
+export const createBrowserServices = async (): Promise<Services> => {
+  const blobs = await openBlobStore();
+  return {
+    openSqlConnection: openExpoSqlConnection,
+    files: createBrowserFileStore(blobs),
+    notifications: createBrowserNotificationScheduler(),
+    speech: browserSpeechEngine,
+    photos: createBrowserPhotoPicker(blobs),
+    sharing: createBrowserSharingService(blobs),
+    screenWakeLock: createBrowserScreenWakeLock(),
+    links: browserLinkOpener,
+    catalogUrl: location.origin,
+    recipeSource: stubRecipeSource,
+  };
+};
