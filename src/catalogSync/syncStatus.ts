@@ -1,5 +1,6 @@
-import type {CatalogErrorReason} from '../domain/catalog/catalogError';
+import {CatalogError, type CatalogErrorReason} from '../domain/catalog/catalogError';
 import type {CatalogImportResult} from '../domain/catalog/catalogMeta';
+import {isStorageFullError} from '../domain/errors/storageErrors';
 
 /** Bytes and pictures count only what this run needs. */
 export interface CatalogSyncProgress {
@@ -17,3 +18,10 @@ export type CatalogSyncFailure = CatalogErrorReason | 'storageFull' | 'unexpecte
 
 /** A run that fails in the `images` phase keeps the new recipes and every picture that it saved. */
 export type CatalogSyncResult = CatalogImportResult | {status: 'failed'; reason: CatalogSyncFailure};
+
+export const getSyncFailure = (error: unknown): CatalogSyncFailure => {
+  if (error instanceof CatalogError) {
+    return error.reason;
+  }
+  return isStorageFullError(error) ? 'storageFull' : 'unexpected';
+};
