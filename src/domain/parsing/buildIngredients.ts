@@ -1,0 +1,95 @@
+import type {IngredientContent} from '../recipe/recipe';
+import type {ListLine} from './classifyLines';
+import {foldText} from './cleanText';
+import {removeTrailingSymbols} from './lineMarkers';
+import {parseIngredientText} from './parseIngredientLine';
+import {isPreparationNote} from './recipeVocabulary';
+
+// A comma between digits is a decimal separator. Parentheses are matched only to be skipped.
+const LIST_SEPARATORS = /\([^()]{0,200}\)|[;•]|,(?!\d)|, /g;
+const PART_LABEL = /^(?:pour|for) [^:,]{2,40}: ?/;
+
+/** Splits at the separators outside parentheses, and keeps a note such as "finement hachés" with its ingredient. */
+const splitList = (text: string): string[] => {
+  const items: string[] = [];
+  let startIndex = 0;
+  for (const {0: separator, index} of text.matchAll(LIST_SEPARATORS)) {
+    const endIndex = index + separator.length;
+    if (
+      !separator.startsWith('(') &&
+      !isPreparationNote(
+        text
+          .slice(endIndex, endIndex + 40)
+          .split(/[,;.]/)[0]
+          ?.trim() ?? '',
+      )
+    ) {
+      items.push(text.slice(startIndex, index));
+      startIndex = endIndex;
+    }
+  }
+  return [...items, text.slice(startIndex)].map((item) => item.trim()).filter((item) => item !== '');
+};
+
+/** The last two items of a list in a sentence are joined by "et" or "and". */
+const splitLastItem = (items: string[]): string[] => {
+  const lastItem = items.at(-1) ?? '';
+  const [, first = '', second = ''] = /^(?:([^(,]{1,80}?) )??(?:et|and) (?!demi|a half)(.+)$/i.exec(lastItem) ?? [];
+  return second === '' || isPreparationNote(second)
+    ? items
+    : [...items.slice(0, -1), first, second].filter((item) => item !== '');
+};
+
+const splitIngredients = (text: string, {isInline, marker}: ListLine): string[] => {
+  const items = splitList(text);
+  const quantityCount = items.filter((item) => parseIngredientText(item).quantity !== null).length;
+  const isList = isInline || quantityCount >= 2 || (marker === null && items.length >= 4);
+  return isList ? splitLastItem(items) : [text];
+};
+
+const parseItem = (item: string): IngredientContent =>
+  parseIngredientText(removeTrailingSymbols(item).replace(/ ?(?:[,;]|(?<!\.)\.)$/, ''));
+
+/** Numbers that do not count the lines from 1 are quantities: "3️⃣ tomates", "2 - oignons". */
+const restoreQuantities = (lines: ListLine[]): ListLine[] => {
+  const numbers = lines.flatMap(({listNumber}) => listNumber ?? []);
+  const isNumberedList = numbers.every((number, index) => number === 1 || number === (numbers[index - 1] ?? 0) + 1);
+  return lines.map((line) =>
+    isNumberedList || line.listNumber === null || parseIngredientText(line.text).quantity !== null
+      ? line
+      : {...line, text: `${line.listNumber} ${line.text}`},
+  );
+};
+
+/** Turns "Pour la sauce : 2 tomates, sel" into a sub-heading and an inline list. */
+const splitPartLabel = (line: ListLine): ListLine => {
+  const labelLength = line.subheading === null ? PART_LABEL.exec(foldText(line.text))?.[0].length : undefined;
+  return labelLength === undefined || labelLength === line.text.length
+    ? line
+    : {
+        ...line,
+        subheading: line.text.slice(0, labelLength).replace(/ ?: ?$/, ''),
+        text: line.text.slice(labelLength),
+        isInline: true,
+      };
+};
+
+/** A recipe has one flat list, so each sub-heading becomes a description line that names its ingredients. */
+export const buildIngredients = (lines: ListLine[]): {ingredients: IngredientContent[]; descriptionLines: string[]} => {
+  const groups: {subheading: string | null; ingredients: IngredientContent[]}[] = [];
+  for (const line of restoreQuantities(lines).map(splitPartLabel)) {
+    if (line.subheading !== null || groups.length === 0) {
+      groups.push({subheading: line.subheading, ingredients: []});
+    }
+    splitIngredients(line.text, line)
+      .map(parseItem)
+      .filter(({name}) => name !== '')
+      .forEach((ingredient) => groups.at(-1)?.ingredients.push(ingredient));
+  }
+  return {
+    ingredients: groups.flatMap(({ingredients}) => ingredients),
+    descriptionLines: groups.flatMap(({subheading, ingredients}) =>
+      subheading === null ? [] : `${subheading} : ${ingredients.map(({name}) => name.split(/,| \(/)[0]).join(', ')}`,
+    ),
+  };
+};

@@ -1,0 +1,134 @@
+import {foldText} from './cleanText';
+import {extractFigures, type Figures} from './extractFigures';
+import {removeTrailingSymbols} from './lineMarkers';
+import {parseIngredientText} from './parseIngredientLine';
+import {matchHeading, type TextLine} from './readTextLines';
+import {countWords, hasWords, isClosing, isGreeting, startsWithInstruction, type Section} from './recipeVocabulary';
+
+export interface ListLine extends TextLine {
+  /** The sub-heading just above this line: "Pour la sauce". */
+  subheading: string | null;
+}
+
+export interface ClassifiedLines {
+  figures: Figures;
+  descriptionLines: string[];
+  ingredientLines: ListLine[];
+  stepLines: ListLine[];
+}
+
+/** Which explicit headings come later in the text. */
+interface Lookahead {
+  hasIngredientsHeading: boolean;
+  hasStepsHeading: boolean;
+}
+
+const MAX_SUBHEADING_WORD_COUNT = 7;
+const MAX_BARE_INGREDIENT_WORD_COUNT = 5;
+const MIN_SENTENCE_WORD_COUNT = 12;
+const METADATA =
+  /^(?:temps|duree|repos|total|difficulte|difficulty|cout|niveau|rest(?:ing)? time|calories|cuisine|course|origine?)\b[^:]{0,20}:/;
+const PART_OF_DISH = /^(?:(?:ingredients )?pour (?:la |le |les |l')|for the )[^,.:]{2,30}$/;
+
+const hasQuantity = (text: string): boolean => parseIngredientText(text).quantity !== null;
+const endsWithPunctuation = (text: string): boolean => /[.!?]$/.test(removeTrailingSymbols(text));
+
+const isSubheading = ({text, marker, isEmphasized}: TextLine): boolean =>
+  marker !== 'number' &&
+  countWords(text) <= MAX_SUBHEADING_WORD_COUNT &&
+  !hasQuantity(text) &&
+  !startsWithInstruction(text.replace(/^pour /i, '')) &&
+  (text.endsWith(':') || (isEmphasized && marker !== 'bullet') || PART_OF_DISH.test(foldText(text)));
+
+const isAside = ({text, marker}: TextLine): boolean =>
+  marker !== 'number' && (isClosing(text) || METADATA.test(foldText(text)) || matchHeading(text)?.section === 'notes');
+
+const isSentence = ({text}: TextLine): boolean =>
+  countWords(text) >= MIN_SENTENCE_WORD_COUNT &&
+  (!hasQuantity(text) || /^(?:une?|an?) /i.test(text)) &&
+  !/,.*,.*,/.test(text.slice(0, 60));
+
+const looksLikeIngredient = (line: TextLine): boolean =>
+  !isGreeting(line.text) &&
+  !isSentence(line) &&
+  (/^(?:une?|an?) /i.test(line.text) && line.marker === null
+    ? parseIngredientText(line.text).unit !== null
+    : hasQuantity(line.text) ||
+      (countWords(line.text) <= MAX_BARE_INGREDIENT_WORD_COUNT && !endsWithPunctuation(line.text)));
+
+/** Where a heading is missing, the line's own wording moves the text on to the next section. */
+const inferSection = (line: TextLine, section: Section, lookahead: Lookahead): Section => {
+  if (section === 'steps' || section === 'notes' || (section === 'introduction' && lookahead.hasIngredientsHeading)) {
+    return section;
+  }
+  const isInstruction = startsWithInstruction(line.text);
+  if (!lookahead.hasStepsHeading && !line.isInline) {
+    const isListedStep = line.marker === 'number' && !looksLikeIngredient(line);
+    const isProseStep = section === 'ingredients' && line.marker !== 'bullet' && isSentence(line);
+    if (isInstruction || isListedStep || isProseStep) {
+      return 'steps';
+    }
+  }
+  return !isInstruction && looksLikeIngredient(line) ? 'ingredients' : section;
+};
+
+/** The figures of a line that states servings or times, rather than an ingredient or a step that mentions them. */
+const readFigureLine = ({text, marker}: TextLine, section: Section): {figures: Figures; hasMore: boolean} | null => {
+  const {figures, remainder} = extractFigures(text);
+  const hasMore = hasWords(remainder.replace(/^(?:recette|recipe)\b/i, ''));
+  const isListItem =
+    section !== 'introduction' &&
+    (/^cook (?!time)/i.test(text) ||
+      (section === 'steps' && marker === 'number') ||
+      (hasMore && (section !== 'ingredients' || marker !== null || hasQuantity(text) || startsWithInstruction(text))));
+  return isListItem || Object.keys(figures).length === 0 ? null : {figures, hasMore};
+};
+
+/** Sends each line to the figures, the description, the ingredients or the steps. */
+export const classifyLines = (lines: TextLine[]): ClassifiedLines => {
+  const result: ClassifiedLines = {figures: {}, descriptionLines: [], ingredientLines: [], stepLines: []};
+  const headings = lines.map(({heading}) => heading);
+  const lastIngredientsIndex = headings.lastIndexOf('ingredients');
+  const lastStepsIndex = headings.lastIndexOf('steps');
+  let section: Section = 'introduction';
+  let subheading: string | null = null;
+
+  const replaceSubheading = (text: string | null) => {
+    if (subheading !== null) {
+      result.descriptionLines.push(subheading);
+    }
+    subheading = text?.replace(/ ?:$/, '') ?? null;
+  };
+
+  lines.forEach((line, index) => {
+    section = line.heading ?? section;
+    const figureLine = readFigureLine(line, section);
+    const isRepeated = Object.keys(figureLine?.figures ?? {}).some((field) => field in result.figures);
+    result.figures = {...line.figures, ...figureLine?.figures, ...result.figures};
+    if (line.text === '' || (figureLine && !figureLine.hasMore && !isRepeated)) {
+      return;
+    }
+    if (section === 'notes' || figureLine || isAside(line)) {
+      result.descriptionLines.push(line.text);
+      return;
+    }
+    if (line.heading !== null || isSubheading(line)) {
+      replaceSubheading(line.text);
+      return;
+    }
+    section = inferSection(line, section, {
+      hasIngredientsHeading: index < lastIngredientsIndex,
+      hasStepsHeading: index < lastStepsIndex,
+    });
+    const isProse = line.marker === null && !line.isInline && isSentence(line) && endsWithPunctuation(line.text);
+    if (section === 'introduction' || (section === 'ingredients' && isProse)) {
+      replaceSubheading(null);
+      result.descriptionLines.push(line.text);
+      return;
+    }
+    (section === 'steps' ? result.stepLines : result.ingredientLines).push({...line, subheading});
+    subheading = null;
+  });
+  replaceSubheading(null);
+  return result;
+};

@@ -1,0 +1,120 @@
+import {buildAlternation} from './cleanText';
+
+export interface NumberToken {
+  value: number;
+  /** The value if the separator marks thousands: 1250 for "1,250". Otherwise equal to `value`. */
+  thousandsValue: number;
+  /** The text after the number. */
+  rest: string;
+}
+
+export interface RangeToken {
+  min: NumberToken;
+  max: NumberToken | null;
+  rest: string;
+}
+
+const FRACTION_CHARACTERS: Record<string, number> = {
+  '½': 1 / 2,
+  '⅓': 1 / 3,
+  '⅔': 2 / 3,
+  '¼': 1 / 4,
+  '¾': 3 / 4,
+  '⅕': 1 / 5,
+  '⅙': 1 / 6,
+  '⅛': 1 / 8,
+  '⅜': 3 / 8,
+  '⅝': 5 / 8,
+  '⅞': 7 / 8,
+};
+
+const buildWordValues = (words: string, increment: number) =>
+  words.split(' ').map((word, index) => [word, (index + 1) * increment] as const);
+
+const WORD_VALUES = new Map([
+  ...buildWordValues('un deux trois quatre cinq six sept huit neuf dix onze douze treize quatorze quinze seize', 1),
+  ...buildWordValues('one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen', 1),
+  ...buildWordValues('dix vingt trente quarante cinquante soixante', 10),
+  ...buildWordValues('ten twenty thirty forty fifty sixty', 10),
+  ...Object.entries({une: 1, a: 1, an: 1, sixteen: 16, eighteen: 18, ninety: 90}),
+]);
+const GROUP_SIZES = new Map([
+  ...buildWordValues('dizaine vingtaine trentaine quarantaine cinquantaine', 10),
+  ...Object.entries({douzaine: 12, dozen: 12, quinzaine: 15, cent: 100, hundred: 100}),
+]);
+const DENOMINATORS = new Map(
+  Object.entries({demi: 2, demie: 2, moitie: 2, half: 2, tiers: 3, third: 3, quart: 4, quarter: 4}),
+);
+
+const WORD = buildAlternation(...WORD_VALUES.keys());
+const TENS_WORD = buildAlternation('dix vingt trente quarante cinquante soixante twenty thirty forty fifty');
+const ARTICLE = "(?:(?: of| de)? (?:an?|une?)\\b| d'une?\\b)?";
+const FRACTION_CHARACTER = `[${Object.keys(FRACTION_CHARACTERS).join('')}]`;
+
+/** Matches wherever a number may start, for callers that search a sentence. */
+export const NUMBER_START = `\\b\\d|${FRACTION_CHARACTER}|\\b(?:${WORD}|demie?|half|quarter)\\b`;
+
+const getCount = (text = '1'): number => WORD_VALUES.get(text) ?? Number(text);
+const getWholePart = (text = '0'): number => Number(text);
+
+type NumberForm = [pattern: string, evaluate: (groups: (string | undefined)[]) => number];
+
+// The first form that matches is used, so a form comes before any that matches its beginning.
+const NUMBER_FORMS: NumberForm[] = [
+  [
+    `(?:(\\d{1,3})(?: et | and | ?[&+] ?| |-(?=[13]/[2348]))|)(\\d{1,2}) ?/ ?([1-9]\\d?)(?!\\d)(?:e|eme|th|rd)?(?=\\b|[a-z])${ARTICLE}`,
+    ([whole, numerator, denominator]) => getWholePart(whole) + Number(numerator) / Number(denominator),
+  ],
+  [
+    `(?:(\\d{1,3})(?: et | and | ?& ?|[ -]?))?(${FRACTION_CHARACTER})${ARTICLE}`,
+    ([whole, character = '']) => getWholePart(whole) + (FRACTION_CHARACTERS[character] ?? 0),
+  ],
+  [`(\\d{1,3}|${WORD})[ -](?:et demie?|and[ -]a[ -]half)\\b`, ([count]) => getCount(count) + 0.5],
+  ['(?:une demie?|half an?|a half|half)[ -](?:douzaine|dozen)\\b', () => 6],
+  [
+    `(?:(\\d|${WORD}) )?(${buildAlternation(...GROUP_SIZES.keys())})s?\\b`,
+    ([count, group = '']) => getCount(count) * (GROUP_SIZES.get(group) ?? 1),
+  ],
+  // A quart is a fraction in French ("un quart de", "un quart d'heure") and a unit in English.
+  [
+    `(?:(?:la|le|(1|${WORD}))[ -])?(demie?|moitie|half|tiers|third|quarter|quart(?=s? d[e']))s?\\b${ARTICLE}`,
+    ([count, denominator = '']) => getCount(count) / (DENOMINATORS.get(denominator) ?? 1),
+  ],
+  ['([1-9]\\d{0,2} \\d{3}(?:[.,]\\d+)?)(?!\\d)', ([digits = '']) => Number(digits.replace(' ', '').replace(',', '.'))],
+  ['(\\d*[.,]\\d+|\\d+)', ([digits = '']) => Number(digits.replace(',', '.'))],
+  [`(${TENS_WORD})[ -](?:et[ -])?(?!an?\\b)(${WORD})\\b`, ([tens, ones]) => getCount(tens) + getCount(ones)],
+  [`(${WORD})\\b`, ([word]) => getCount(word)],
+];
+const COMPILED_FORMS = NUMBER_FORMS.map(([pattern, evaluate]) => ({pattern: new RegExp(`^${pattern}`), evaluate}));
+
+const AMBIGUOUS_THOUSANDS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const RANGE_SEPARATOR = /^(?: ?[-~] ?| ?(?:a|to|ou|or) ?(?=\d)| (?:a|to|ou|or) )/;
+
+/** Reads the number, in digits or in French or English words, that `foldedText` starts with. */
+export const readNumber = (foldedText: string): NumberToken | null => {
+  for (const {pattern, evaluate} of COMPILED_FORMS) {
+    const match = pattern.exec(foldedText);
+    if (match) {
+      const value = evaluate(match.slice(1));
+      const thousandsValue = AMBIGUOUS_THOUSANDS.test(match[0]) ? Number(match[0].replace(/[.,]/, '')) : value;
+      return {value, thousandsValue, rest: foldedText.slice(match[0].length)};
+    }
+  }
+  return null;
+};
+
+/** Reads the upper end of a range: " à 3" or "-3". */
+export const readRangeEnd = (foldedText: string): NumberToken | null => {
+  const separator = RANGE_SEPARATOR.exec(foldedText);
+  return separator && readNumber(foldedText.slice(separator[0].length));
+};
+
+/** Reads a number or a range, without checking that the range ascends. */
+export const readRange = (foldedText: string): RangeToken | null => {
+  const min = readNumber(foldedText);
+  if (!min) {
+    return null;
+  }
+  const max = readRangeEnd(min.rest);
+  return {min, max, rest: (max ?? min).rest};
+};
