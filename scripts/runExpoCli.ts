@@ -12,10 +12,10 @@ const OFFLINE_ENVIRONMENT = {
   EXPO_NO_TYPESCRIPT_SETUP: '1',
 };
 
-/** Runs `expo` from the repository root, with no account or internet, and returns its exit code. */
+/** Runs `expo` on the dev/ project, with no account or internet, and returns its exit code. */
 export const runExpoCli = (cliArguments: string[]): number =>
   spawnSync(process.execPath, [require.resolve('expo/bin/cli'), ...cliArguments], {
-    cwd: REPOSITORY_ROOT,
+    cwd: path.join(REPOSITORY_ROOT, 'dev'),
     env: {...process.env, ...OFFLINE_ENVIRONMENT},
     stdio: 'inherit',
   }).status ?? 1;

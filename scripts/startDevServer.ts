@@ -1,3 +1,3 @@
 import {runExpoCli} from './runExpoCli';
 
-process.exitCode = runExpoCli(['start', 'dev', ...process.argv.slice(2)]);
+process.exitCode = runExpoCli(['start', ...process.argv.slice(2)]);

@@ -8,6 +8,6 @@ export const PREVIEW_DIRECTORY = path.join(REPOSITORY_ROOT, 'dev/dist');
 export const exportPreview = (): void => {
   if (process.env.PREVIEW_URL) return;
   execSync('npm run catalog:build -- --output dev/public/catalog', {cwd: REPOSITORY_ROOT, stdio: 'inherit'});
-  const exitCode = runExpoCli(['export', 'dev', '--platform', 'web', '--output-dir', PREVIEW_DIRECTORY]);
+  const exitCode = runExpoCli(['export', '--platform', 'web', '--output-dir', PREVIEW_DIRECTORY]);
   if (exitCode !== 0) throw new Error(`expo export exited with code ${exitCode}`);
 };
