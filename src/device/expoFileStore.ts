@@ -81,6 +81,7 @@ export const expoFileStore: FileStore = {
 
   clearCache: () => runAsync(() => Paths.cache.list().forEach(deleteIfPresent)),
 
+  // Android gives up after 10 s without a byte. `DownloadTask` waits longer, but may never settle once canceled.
   downloadFile: async (url, path, {headers, signal, onProgress}) => {
     await File.downloadFileAsync(url, prepareDocumentFile(path), {
       headers,
