@@ -6,8 +6,8 @@ export const REPOSITORY_ROOT = path.dirname(__dirname);
 const OFFLINE_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
-  // Skips the download of the desktop debugger.
-  EXPO_UNSTABLE_HEADLESS: '1',
+  // Headless mode skips the download of the desktop debugger, but also hides the QR code that a terminal user needs.
+  EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? '0' : '1',
   // The root tsconfig.json covers dev/, where Expo would write another.
   EXPO_NO_TYPESCRIPT_SETUP: '1',
 };
