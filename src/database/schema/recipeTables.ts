@@ -4,6 +4,10 @@ export const RECIPE_TABLES = `
     source TEXT NOT NULL CHECK (source IN ('catalog', 'user', 'imported')),
     name TEXT NOT NULL,
     nameNormalized TEXT NOT NULL,
+    moodTagMask INTEGER NOT NULL,
+    searchName TEXT NOT NULL,
+    searchNames TEXT NOT NULL, -- JSON array: the search text of the name, then of each alias
+    searchIngredients TEXT NOT NULL,
     category TEXT NOT NULL CHECK (category IN ('sauce', 'grill', 'festive', 'everyday', 'other')),
     course TEXT NOT NULL,
     difficulty INTEGER NOT NULL CHECK (difficulty BETWEEN 1 AND 3),
@@ -23,17 +27,13 @@ export const RECIPE_TABLES = `
     moodTags TEXT NOT NULL, -- JSON array
     aliases TEXT NOT NULL, -- JSON array
     servedWith TEXT NOT NULL, -- JSON array of recipe ids
-    description TEXT,
-    moodTagMask INTEGER NOT NULL,
-    searchName TEXT NOT NULL,
-    searchNames TEXT NOT NULL, -- JSON array: the search text of the name, then of each alias
-    searchIngredients TEXT NOT NULL
+    description TEXT
   );
   CREATE INDEX recipesByCategory ON recipes (category, isBeninese DESC) WHERE archivedAt IS NULL;
   -- Covers every column that a search filters or sorts on, in the order that breaks ties.
   CREATE INDEX recipesForSearch ON recipes (
     isBeninese DESC, nameNormalized, id,
-    searchNames, searchIngredients, moodTagMask, totalMin, difficulty, category, source, searchName
+    category, source, difficulty, totalMin, moodTagMask, searchNames, searchIngredients, searchName
   ) WHERE archivedAt IS NULL;
 
   CREATE TABLE ingredients (

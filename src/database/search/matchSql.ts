@@ -1,16 +1,18 @@
 import type {ParsedQuery} from '../../domain/search/parseQuery';
 import type {SearchFilters} from '../../domain/search/search';
-import {getSubstringPatterns, type Patterns} from '../../domain/search/searchPatterns';
+import {getStagedPatterns, type Patterns} from '../../domain/search/searchPatterns';
 import {toMoodTagMask} from './moodTagMask';
 import {joinWithAnd, type BindParameter} from './statement';
 
+// On a BLOB, instr() skips the counting of UTF-8 characters, and finds the same matches.
 export const buildPatternCondition = (column: string, patterns: Patterns, bind: BindParameter): string =>
-  `(${patterns.map((pattern) => `instr(${column}, ${bind(pattern)})`).join(' OR ')})`;
+  `(${patterns.map((pattern) => `instr(CAST(${column} AS BLOB), CAST(${bind(pattern)} AS BLOB))`).join(' OR ')})`;
+
+const buildTermCondition = (column: string, term: string, bind: BindParameter): string =>
+  joinWithAnd(getStagedPatterns(term).map((patterns) => buildPatternCondition(column, patterns, bind)));
 
 export const buildAllTermsCondition = (column: string, terms: string[], bind: BindParameter): string =>
-  terms.length === 0
-    ? 'false'
-    : joinWithAnd(terms.map((term) => buildPatternCondition(column, getSubstringPatterns(term), bind)));
+  terms.length === 0 ? 'false' : joinWithAnd(terms.map((term) => buildTermCondition(column, term, bind)));
 
 /** Every word is in the name, or every word is in one alias. */
 export const buildNameCondition = (words: string[], bind: BindParameter): string => {

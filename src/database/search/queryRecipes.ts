@@ -15,6 +15,7 @@ interface ResultRow extends RecipeSummary {
   alias: string | null;
   /** JSON array. */
   ingredientNames: string;
+  totalCount: number;
 }
 
 const buildMatchedAlias = ({searchMode, words}: ParsedQuery, bind: BindParameter): string =>
@@ -25,13 +26,15 @@ const buildMatchedAlias = ({searchMode, words}: ParsedQuery, bind: BindParameter
 
 const buildMatchedIngredientNames = ({ingredientTerms}: ParsedQuery, bind: BindParameter): string =>
   ingredientTerms.length > 0
-    ? `(SELECT json_group_array(name ORDER BY position) FROM ingredients
+    ? `(SELECT json_group_array(name) FROM (
+        SELECT name FROM ingredients
         WHERE recipeId = recipes.id
-          AND ${buildPatternCondition('searchName', ingredientTerms.flatMap(getSubstringPatterns), bind)})`
+          AND ${buildPatternCondition('searchName', ingredientTerms.flatMap(getSubstringPatterns), bind)}
+        ORDER BY position))`
     : "'[]'";
 
 const toSearchResult = (
-  {moodTagMask, alias, ingredientNames, ...summary}: ResultRow,
+  {moodTagMask, alias, ingredientNames, totalCount, ...summary}: ResultRow,
   query: ParsedQuery,
 ): SearchResult => ({
   ...summary,
@@ -42,26 +45,38 @@ const toSearchResult = (
   },
 });
 
+/**
+ * Matching text is most of a search's cost, so it is done once, and the stored matches are both sorted and counted.
+ * Any other condition is cheaper to test again in the count than to store, and lets the page stop at its last row.
+ */
+const buildPageTables = (query: ParsedQuery, request: SearchRequest, bind: BindParameter): string => {
+  const matchClauses = buildMatchClauses(query, request.filters, bind);
+  const pageClauses = `ORDER BY ${buildOrderTerms(query, request.sortOrder, bind)}
+    LIMIT ${bind(request.limit)} OFFSET ${bind(request.offset)}`;
+  return query.isBlank || query.searchMode === 'craving'
+    ? `matches AS (SELECT 1 ${matchClauses}),
+       page AS (SELECT recipes.rowid AS recipeRowid ${matchClauses} ${pageClauses})`
+    : `matches AS MATERIALIZED (SELECT recipes.rowid AS recipeRowid ${matchClauses}),
+       page AS (SELECT recipeRowid FROM matches CROSS JOIN recipes ON recipes.rowid = recipeRowid ${pageClauses})`;
+};
+
 /** One page of the unarchived recipes that match, with the count of all of them. */
-export const queryRecipes = async (
-  executor: SqlExecutor,
-  {query: queryText, searchMode, sortOrder, filters, limit, offset}: SearchRequest,
-): Promise<SearchPage> => {
-  const query = parseQuery(queryText, searchMode);
+export const queryRecipes = async (executor: SqlExecutor, request: SearchRequest): Promise<SearchPage> => {
+  const query = parseQuery(request.query, request.searchMode);
   const rows = await executor.getAll<ResultRow>(
     ...buildStatement(
+      // CROSS JOIN makes the page the outer loop, so the rows keep its order.
       (bind) => `
+        WITH ${buildPageTables(query, request, bind)}
         SELECT ${RECIPE_SUMMARY_COLUMNS}, moodTagMask, ${buildMatchedAlias(query, bind)} AS alias,
-          ${buildMatchedIngredientNames(query, bind)} AS ingredientNames
-        FROM (
-          SELECT recipes.rowid AS recipeRowid ${buildMatchClauses(query, filters, bind)}
-          ORDER BY ${buildOrderTerms(query, sortOrder, bind)} LIMIT ${bind(limit)} OFFSET ${bind(offset)}
-        ) CROSS JOIN recipes ON recipes.rowid = recipeRowid`,
+          ${buildMatchedIngredientNames(query, bind)} AS ingredientNames, (SELECT count(*) FROM matches) AS totalCount
+        FROM page CROSS JOIN recipes ON recipes.rowid = recipeRowid`,
     ),
   );
-  const isLastPage = rows.length < limit && (rows.length > 0 || offset === 0);
+  // An empty page has no row to carry the count, which is 0 only if the page could have held the first match.
+  const needsCount = rows.length === 0 && (request.offset > 0 || request.limit === 0);
   return {
     recipes: rows.map((row) => toSearchResult(row, query)),
-    totalCount: isLastPage ? offset + rows.length : await countRecipes(executor, query, filters),
+    totalCount: needsCount ? await countRecipes(executor, query, request.filters) : (rows[0]?.totalCount ?? 0),
   };
 };

@@ -25,9 +25,12 @@ export interface ParsedQuery {
 /** The terms of an ingredient query as typed, blank ones included. */
 export const splitTerms = (query: string): string[] => query.split(TERM_SEPARATOR);
 
+/** Longest first: a long term is usually the rarest, so testing it first rejects a recipe soonest. */
 const getDistinctTerms = (terms: string[]): string[] => {
   const distinctTerms = [...new Set(terms)].filter((term) => term !== '');
-  return distinctTerms.length > MAX_TERM_COUNT ? [] : distinctTerms;
+  return distinctTerms.length > MAX_TERM_COUNT
+    ? []
+    : distinctTerms.sort((first, second) => second.length - first.length);
 };
 
 export const parseQuery = (query: string, searchMode: SearchMode): ParsedQuery => {

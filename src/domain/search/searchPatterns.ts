@@ -35,7 +35,18 @@ export const getWholeWordPatterns = (term: string): Patterns => [` ${stemText(te
 
 /** A stem matches only as a whole word, so that "pois" does not find "poivre". */
 export const getSubstringPatterns = (term: string): Patterns =>
-  removeRedundantPatterns([term, ` ${stemLeadingWords(term)}`, ...getWholeWordPatterns(term)]);
+  removeRedundantPatterns([...getWholeWordPatterns(term), term, ` ${stemLeadingWords(term)}`]);
+
+/**
+ * `getSubstringPatterns` as tests that must all pass. A plural has several patterns, so the stem that they share is
+ * tested first, which rejects most texts in one pass.
+ */
+export const getStagedPatterns = (term: string): Patterns[] => {
+  const patterns = getSubstringPatterns(term);
+  const [firstStem = ''] = stemText(term).split(' ');
+  const isShared = patterns.length > 1 && patterns.every((pattern) => pattern.includes(firstStem));
+  return isShared ? [[firstStem], patterns] : [patterns];
+};
 
 export const getWordStartPatterns = (term: string): Patterns =>
   removeRedundantPatterns([` ${term}`, ` ${stemLeadingWords(term)}`, ...getWholeWordPatterns(term)]);
