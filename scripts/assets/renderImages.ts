@@ -2,7 +2,8 @@ import {execFileSync} from 'node:child_process';
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import {pathToFileURL} from 'node:url';
-import {chromium, type Page} from 'playwright-core';
+import type {Page} from 'playwright-core';
+import {launchChromium} from '../../test/browser/launchChromium';
 
 const SOURCE_DIRECTORY = path.resolve('assets/sources');
 const OUTPUT_DIRECTORY = path.resolve('assets/images');
@@ -39,7 +40,7 @@ const renderMosaic = async (page: Page) => {
 };
 
 const renderImages = async () => {
-  const browser = await chromium.launch({executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium'});
+  const browser = await launchChromium();
   try {
     const page = await browser.newPage();
     for (const icon of ICONS) {
