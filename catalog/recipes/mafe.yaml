@@ -27,7 +27,7 @@ ingredients:
   - {quantity: 1.3, unit: l, name: eau}
   - {quantity: 2.5, unit: tsp, name: sel}
 steps:
-  - text: Coupez le bœuf en gros cubes et dorez-le dans l’huile, à feu vif, dans une grande cocotte.
+  - text: Coupez le bœuf, un morceau à braiser, en gros cubes. Dorez-le dans l’huile, à feu vif, dans une grande cocotte.
     timerMin: 8
   - text: Ajoutez les oignons et l’ail hachés et remuez jusqu’à ce qu’ils blondissent.
     timerMin: 4

@@ -29,8 +29,9 @@ steps:
   - text: Égouttez-les et mixez-les avec l’oignon, le gingembre pelé, le piment rouge et l’eau, jusqu’à ne plus sentir de grain entre les doigts.
   - text: Ajoutez l’huile rouge tiédie et le sel, puis battez jusqu’à obtenir une crème orange et légère. Ne la goûtez pas crue.
     timerMin: 3
-  - text: Assouplissez les feuilles de bananier à la flamme et taillez-les en carrés. Formez des cornets fermés à la pointe, remplissez aux deux tiers et rabattez.
-  - text: Calez-les debout dans un cuiseur vapeur bien fermé et cuisez à feu vif, sans le laisser à sec. Le centre doit être pris et ne plus coller au couteau.
+  - text: Assouplissez les feuilles de bananier à la flamme et taillez-les en grands carrés.
+  - text: Roulez-les en cornets, pointe repliée, remplissez-les de pâte aux deux tiers et rabattez le haut.
+  - text: Calez les cornets debout dans un cuiseur vapeur bien fermé et cuisez à feu vif, sans le laisser à sec. Le centre doit être pris et ne plus coller au couteau.
     timerMin: 50
   - text: Laissez raffermir, puis ouvrez les paquets à table.
     timerMin: 10

@@ -7,7 +7,7 @@ category: sauce
 course: main
 moodTags: [light, smoky, spicy]
 difficulty: 1
-prepMin: 20
+prepMin: 25
 cookMin: 15
 servings: 4
 servedWith: [pate-blanche, akassa, lio]
@@ -25,10 +25,11 @@ steps:
   - text: Mettez une marmite d’eau à bouillir. Émincez les feuilles d’amanvivè, puis frottez-les et rincez-les plusieurs fois, jusqu’à ce qu’elles ne moussent plus.
   - text: Faites bouillir les feuilles à découvert, jusqu’à ce qu’elles soient tendres et juste un peu amères.
     timerMin: 10
-  - text: Pendant ce temps, mettez le poisson fumé et l’afitin dans un bol. Couvrez-le et posez-le dans une casserole frémissante pour bien les chauffer.
+  - text: Pendant ce temps, posez le poisson fumé et l’afitin côte à côte sur une assiette. Couvrez et chauffez-les à cœur au-dessus d’une casserole frémissante.
     timerMin: 8
-  - text: Égouttez les feuilles, laissez-les tiédir et pressez-les jusqu’à la dernière goutte.
-  - text: Dans une calebasse ou un saladier, écrasez l’afitin avec le piment rouge et le sel.
+  - text: Égouttez les feuilles et laissez-les tiédir, puis pressez-les jusqu’à la dernière goutte.
+    timerMin: 5
+  - text: Dans une calebasse ou un saladier, écrasez l’afitin réchauffé avec le piment rouge et le sel.
   - text: Ajoutez la tomate en tout petits dés, l’oignon rouge en fines lamelles et l’huile rouge.
   - text: Enfilez un gant, à cause du piment, et malaxez les feuilles dans cet assaisonnement jusqu’à ce que toutes brillent.
-  - text: Ôtez les arêtes du poisson fumé. Émiettez-en la moitié dans les feuilles, posez le reste dessus et servez sans attendre.
+  - text: Ôtez les arêtes du poisson. Émiettez-en la moitié dans les feuilles, posez le reste dessus et servez sans attendre.

@@ -5,7 +5,7 @@ country: Bénin
 region: Abomey et Bohicon
 category: sauce
 course: main
-moodTags: [hearty, smoky]
+moodTags: [hearty, smoky, spicy]
 difficulty: 3
 prepMin: 35
 cookMin: 105
@@ -37,9 +37,10 @@ steps:
   - text: Écrasez les tomates avec les oignons, les piments rouges et l’afitin.
   - text: Chauffez l’huile rouge dans une marmite, sans la faire fumer. Dorez-y les cubes de fromage sur toutes les faces, puis retirez-les.
     timerMin: 5
-  - text: Versez la purée dans la marmite avec le sel, les crabes et le kpanman. Couvrez et cuisez jusqu’à ce que les carapaces soient bien rouges.
+  - text: Versez la purée dans la marmite avec le sel, les crabes et la peau de bœuf. Couvrez et cuisez à feu moyen, jusqu’à ce que les carapaces soient bien rouges.
     timerMin: 15
-  - text: Moulez le goussi, délayez-le avec un peu de sauce et répartissez-le dans la marmite. Couvrez et laissez-le prendre en grains, à feu doux.
+  - text: Pendant ce temps, triez le goussi en jetant toute graine moisie, puis moulez-le.
+  - text: Délayez cette poudre avec un peu de sauce et répartissez-la dans la marmite. Couvrez et laissez-la prendre en grains, à feu doux.
     timerMin: 8
-  - text: Incorporez les feuilles, puis les crevettes, le poisson fumé et le wagashi. Laissez mijoter à découvert, jusqu’à ce que tout soit cuit et le jus absorbé.
+  - text: Incorporez les feuilles, les crevettes, le poisson et le fromage. Laissez mijoter à découvert, jusqu’à ce que les crevettes soient opaques et le jus absorbé.
     timerMin: 8

@@ -7,8 +7,8 @@ category: grill
 course: main
 moodTags: [streetFood, smoky, spicy]
 difficulty: 1
-prepMin: 90
-cookMin: 12
+prepMin: 105
+cookMin: 15
 servings: 4
 servedWith: [riz-blanc]
 ingredients:
@@ -29,6 +29,7 @@ steps:
     timerMin: 60
   - text: Pendant ce temps, avec des gants, pilez les piments rouges avec la pâte réservée. Ajoutez la tomate hachée, le jus du citron vert et le reste de l’huile.
   - text: Allumez le charbon dehors et attendez des braises vives, sans flammes.
+    timerMin: 20
   - text: "Garnissez le haut des piques en glissant un dé de gras entre les dés de viande : il les arrosera en fondant."
   - text: Grillez par fournées, en tournant souvent, jusqu’à ce que le gras soit doré et la viande bien saisie (63 °C à cœur).
     timerMin: 5

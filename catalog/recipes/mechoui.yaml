@@ -1,5 +1,5 @@
 name: Méchoui
-description: L’agneau des grandes tablées, ramené ici à une épaule rôtie lentement au four et arrosée de beurre. On l’effeuille à la main et on trempe chaque bouchée dans le sel et le cumin.
+description: L’agneau des grandes tablées, ramené ici à une épaule rôtie lentement au four et arrosée de beurre. On la détache à la main et on trempe chaque bouchée dans le sel et le cumin.
 aliases: [Méchoui d’agneau]
 country: Algérie et Maroc
 region: Afrique du Nord
@@ -30,7 +30,7 @@ steps:
     timerMin: 20
   - text: Sortez le plat et laissez reposer la viande sous l’aluminium.
     timerMin: 15
-  - text: Pendant ce temps, faites bouillir le reste de l’eau avec un peu de sel, versez-la sur la semoule de couscous, couvrez et laissez gonfler.
+  - text: Pendant ce temps, faites bouillir le reste de l’eau avec une pincée du sel restant, versez-la sur la semoule de couscous, couvrez et laissez gonfler.
     timerMin: 5
   - text: Égrenez avec le reste du beurre, étalez sur un plateau et posez la viande dessus, arrosée de son jus.
   - text: Présentez le reste du cumin et le reste du sel dans deux coupelles.

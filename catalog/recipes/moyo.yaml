@@ -21,12 +21,12 @@ ingredients:
   - {quantity: 10, unit: cl, name: huile d’arachide}
   - {quantity: 1.5, unit: tsp, name: sel}
 steps:
-  - text: Faites écailler et vider les dorades. Entaillez leurs flancs, frottez-les avec l’ail écrasé et la moitié du sel, puis épongez-les bien.
+  - text: Faites écailler et vider les dorades. Épongez-les bien, entaillez leurs flancs et garnissez les entailles avec l’ail écrasé et la moitié du sel.
   - text: Coupez les tomates en petits dés, en gardant leur jus. Hachez la moitié des oignons rouges et taillez le reste en anneaux.
-  - text: Émincez le piment vert, sans les graines si vous craignez le feu. Mélangez-le aux dés et au hachis avec le reste du sel.
+  - text: Émincez le piment vert, sans les graines si vous craignez le feu. Mélangez-le aux légumes, sauf les anneaux, avec le reste du sel.
   - text: Chauffez l’huile d’arachide dans une grande poêle. Couchez-y les poissons et laissez-les dorer à feu moyen, sans les déplacer ni vous éloigner.
     timerMin: 7
-  - text: Retournez-les et cuisez jusqu’à ce que la chair soit blanche et se détache de l’arête. Posez-les sur un plat.
+  - text: Retournez-les et cuisez jusqu’à ce que la chair soit blanche et se détache de l’arête (63 °C). Posez-les sur un plat.
     timerMin: 7
   - text: "Ne gardez qu’un fond de gras dans la poêle. Hors du feu, tournez-y les légumes, juste pour les tiédir : ils doivent rester crus."
     timerMin: 1

@@ -1,5 +1,5 @@
 name: Ndolé
-description: "La fierté de Douala : des feuilles délicatement amères dans une crème d’arachides fraîches, avec du bœuf. Crevettes et oignons frits arrivent dessus au dernier moment."
+description: "Le plat de fête de Douala : des feuilles délicatement amères dans une crème d’arachides bouillies, avec du bœuf. Crevettes et oignons frits arrivent dessus au dernier moment."
 aliases: []
 country: Cameroun
 region: Afrique centrale
@@ -21,21 +21,21 @@ ingredients:
   - {quantity: 15, unit: g, name: gingembre}
   - {quantity: 2, unit: tbsp, name: poudre de crevettes}
   - {quantity: 15, unit: cl, name: huile d’arachide}
-  - {quantity: 1.2, unit: l, name: eau}
+  - {quantity: 1, unit: l, name: eau}
   - {quantity: 1, unit: pincée, name: bicarbonate}
   - {quantity: 2.5, unit: tsp, name: sel}
 steps:
-  - text: Coupez le bœuf en cubes et faites-le mijoter à couvert avec l’eau, un tiers des oignons et la moitié du sel, jusqu’à ce qu’il soit tendre.
+  - text: Coupez le bœuf en cubes et faites-le mijoter à couvert avec l’eau, un tiers des oignons, haché, et la moitié du sel, jusqu’à ce qu’il soit tendre.
     timerMin: 60
   - text: Pendant ce temps, triez les arachides crues, sans peau, et jetez toute graine moisie. Faites-les bouillir à part, puis égouttez-les.
     timerMin: 15
   - text: Faites bouillir les feuilles de ndolé, achetées lavées et hachées, dans une grande casserole avec le bicarbonate.
     timerMin: 10
   - text: "Rincez-les à froid et pressez-les fort. Goûtez : s’il reste plus qu’une légère amertume, frottez et rincez encore."
-  - text: Mixez les graines avec l’ail, le gingembre et du bouillon de la viande, jusqu’à obtenir une crème un peu granuleuse.
+  - text: Mixez les arachides avec l’ail, le gingembre et du bouillon de la viande, jusqu’à obtenir une crème un peu granuleuse.
   - text: Versez cette crème sur la viande et son bouillon. Cuisez à feu doux, en raclant le fond, jusqu’à ce que le goût de cru disparaisse.
     timerMin: 20
-  - text: Émiettez-y la verdure, ajoutez la poudre de crevettes et le reste du sel. Laissez mijoter jusqu’à ce que la sauce tienne à la cuillère.
+  - text: Émiettez-y les feuilles, ajoutez la poudre de crevettes et le reste du sel. Laissez mijoter jusqu’à ce que la sauce tienne à la cuillère.
     timerMin: 12
   - text: Dans une poêle, faites blondir le reste des oignons, émincés, dans l’huile d’arachide.
     timerMin: 6

@@ -7,7 +7,7 @@ category: grill
 course: main
 moodTags: [smoky, hearty, mild]
 difficulty: 2
-prepMin: 35
+prepMin: 40
 cookMin: 80
 servings: 4
 servedWith: [kachumbari, sukuma-wiki, pate-blanche]
@@ -19,8 +19,9 @@ ingredients:
   - {quantity: 3, unit: tsp, name: sel}
 steps:
   - text: Allumez le charbon dehors. Quand il est gris, poussez-le d’un côté du barbecue pour ménager une zone de chaleur douce.
-  - text: Gardez les côtes de chèvre en grands pans. Entaillez le gras et frottez-les avec un tiers du sel.
-  - text: Tiédissez l’eau et mêlez-y l’ail écrasé, le jus du citron et un autre tiers du sel.
+    timerMin: 25
+  - text: Pendant qu’il prend, gardez les côtes de chèvre en grands pans. Entaillez le gras et frottez-les avec un tiers du sel.
+  - text: Tiédissez l’eau et mêlez-y l’ail écrasé, le jus du citron et un autre tiers du sel, pour faire une saumure.
   - text: Saisissez la viande au-dessus des braises jusqu’à ce que les deux faces soient colorées.
     timerMin: 10
   - text: Déplacez-la vers la zone douce, os dessous. Rôtissez en la retournant et en l’aspergeant de saumure tous les quarts d’heure, et rechargez le feu au besoin.

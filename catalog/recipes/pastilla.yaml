@@ -29,7 +29,8 @@ ingredients:
   - {quantity: 2, unit: tsp, name: sel}
   - {quantity: 0.5, unit: tsp, name: poivre}
 steps:
-  - text: Faites revenir le poulet en morceaux dans l’huile avec les oignons hachés, le gingembre moulu, le safran, le sel, le poivre et un tiers de la cannelle.
+  - text: Coupez le poulet en morceaux, sans le rincer, et hachez les oignons.
+  - text: Faites-les blondir dans l’huile, en cocotte, avec le gingembre moulu, le safran, le sel, le poivre et un tiers de la cannelle.
     timerMin: 8
   - text: Ajoutez l’eau et la coriandre ciselée. Couvrez et laissez mijoter jusqu’à ce que la chair se détache de l’os (74 °C à cœur).
     timerMin: 40
@@ -42,7 +43,7 @@ steps:
   - text: Dorez les amandes mondées à sec. Gardez-en quelques-unes et concassez les autres avec la fleur d’oranger et la moitié du sucre glace.
     timerMin: 5
   - text: Faites fondre le beurre et badigeonnez-en les feuilles de brick. Disposez-en les deux tiers en rosace dans un moule rond, en les laissant déborder.
-  - text: Étalez la viande, puis la compotée, puis le mélange concassé. Rabattez les bords et couvrez des dernières feuilles, en les bordant dessous.
+  - text: Étalez la viande, puis la farce brouillée, puis les amandes concassées. Rabattez les bords et couvrez des dernières feuilles, en les bordant dessous.
   - text: Enfournez jusqu’à ce que la tourte soit bien dorée et craquante.
     timerMin: 30
   - text: Démoulez, poudrez du reste du sucre glace et tracez des croisillons avec le reste de la cannelle. Décorez des amandes réservées et servez chaud.

@@ -7,7 +7,7 @@ course: side
 moodTags: [mild, comforting, vegetarian, budget]
 difficulty: 1
 prepMin: 5
-cookMin: 20
+cookMin: 25
 servings: 4
 servedWith: [gboma-dessi, sauce-crincrin, sauce-gombo, sauce-tomate, man-tindjan]
 ingredients:

@@ -8,14 +8,14 @@ course: side
 moodTags: [tangy, light, vegetarian, budget]
 difficulty: 1
 prepMin: 3
-cookMin: 12
+cookMin: 15
 servings: 4
-servedWith: [sauce-gombo, sauce-crincrin, sauce-graine]
+servedWith: [sauce-gombo, sauce-crincrin, sauce-graine, sauce-tomate]
 ingredients:
   - {quantity: 320, unit: g, name: lafun}
   - {quantity: 1.1, unit: l, name: eau}
 steps:
-  - text: Passez le lafun au tamis pour ôter les fibres. Prenez-le tout prêt, bien sec et sans odeur de moisi.
+  - text: Prenez du lafun du commerce, bien sec et sans odeur de moisi. Passez-le au tamis pour ôter les fibres.
   - text: Faites bouillir l’eau, réservez-en une grande louche et retirez la marmite du feu.
   - text: Jetez-y la farine en deux ou trois fois, en tournant très vite avant qu’elle ne fasse des boules.
   - text: Remettez sur feu doux, arrosez de la louche réservée et couvrez. La pâte doit perdre son blanc de craie.

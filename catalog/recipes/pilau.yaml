@@ -29,14 +29,14 @@ steps:
   - text: Coupez le bœuf en cubes et faites-le frémir à couvert avec l’eau et la moitié du sel, jusqu’à ce qu’il soit tendre.
     timerMin: 50
   - text: Pendant ce temps, émincez finement les oignons rouges et pilez l’ail avec le gingembre. Rincez le riz basmati et égouttez-le.
-  - text: Sortez la viande et gardez tout son bouillon.
-  - text: Dans une cocotte, faites frire les lamelles dans l’huile, en remuant, jusqu’à ce qu’elles soient brun foncé, sans noircir.
+  - text: Sortez la viande, égouttez-la et gardez tout son bouillon.
+  - text: Dans une cocotte, faites frire les oignons dans l’huile, en remuant, jusqu’à ce qu’ils soient brun foncé, sans noircir.
     timerMin: 15
   - text: Ajoutez les graines de cumin, les capsules de cardamome fendues, les bâtons de cannelle, les clous de girofle et le poivre. Remuez jusqu’à ce qu’ils embaument.
     timerMin: 1
-  - text: Ajoutez la pâte pilée et la viande, et faites rissoler jusqu’à ce que les cubes soient bien bruns.
+  - text: Ajoutez les aromates pilés et la viande, et faites rissoler jusqu’à ce que les cubes soient bien bruns.
     timerMin: 5
-  - text: Versez les grains et le reste du sel, puis du bouillon jusqu’à un doigt au-dessus. Faites bouillir jusqu’à ce que le liquide affleure.
+  - text: Versez le riz et le reste du sel, puis du bouillon jusqu’à un doigt au-dessus, en complétant s’il en manque. Faites bouillir jusqu’à ce que le liquide affleure.
     timerMin: 4
   - text: Couvrez bien et cuisez à feu très doux, sans remuer, jusqu’à absorption complète.
     timerMin: 15

@@ -27,7 +27,7 @@ steps:
     timerMin: 18
   - text: Ajoutez le concentré de tomate et faites-le frire jusqu’à une couleur brique.
     timerMin: 5
-  - text: Baissez le feu au plus doux, puis incorporez la poudre pimentée, la poudre de crevettes et le sel.
+  - text: Baissez le feu au plus doux, puis incorporez les piments moulus, la poudre de crevettes et le sel.
   - text: Laissez confire en raclant le fond très souvent, jusqu’à ce que la pâte soit grenue et brun-noir. Elle ne doit jamais fumer ni sentir le brûlé.
     timerMin: 35
   - text: Laissez tiédir, puis versez dans un bocal ébouillanté et bien sec.

@@ -20,4 +20,4 @@ steps:
   - text: Sur une pierre à moudre ou au mortier, réduisez l’ail en pâte avec le sel.
   - text: Ajoutez les piments coupés en morceaux et écrasez-les d’un mouvement de va-et-vient, le visage à distance. La purée doit rester grossière.
   - text: Hachez l’oignon rouge et écrasez-le à peine avec le reste, pour qu’il ne rende pas trop de jus.
-  - text: Rassemblez dans une coupelle et servez le jour même. Savonnez la pierre et vos mains avant de vous toucher les yeux.
+  - text: Rassemblez dans une coupelle et servez le jour même. Savonnez la pierre et vos mains, et ne vous frottez pas les yeux.

@@ -1,5 +1,5 @@
 name: Pintade braisée
-description: "La fierté de l’Atacora et du Borgou : une pintade ouverte à plat, grillée sans hâte et poudrée de piment. Sa chair est maigre, alors ne lâchez pas le pinceau."
+description: "La volaille de l’Atacora et du Borgou : une pintade ouverte à plat, grillée sans hâte et poudrée de piment. Sa chair est maigre, alors ne lâchez pas le pinceau."
 aliases: [Pintade grillée]
 country: Bénin
 region: Nord
@@ -24,10 +24,10 @@ steps:
   - text: Pilez l’ail et le gingembre pelé avec le sel et le poivre, puis détendez avec un quart de l’huile d’arachide.
   - text: Massez la volaille avec cette pâte, couvrez et laissez-la au réfrigérateur.
     timerMin: 120
-  - text: Dehors, préparez une braise douce et poussez le plus gros du charbon sur les côtés. Sans barbecue, chauffez le four à 190 °C.
+  - text: Vers la fin de l’attente, préparez dehors une braise douce et poussez le plus gros du charbon sur les côtés. Sans barbecue, chauffez le four à 190 °C.
   - text: Posez la volaille au centre de la grille, côté os vers le feu. Badigeonnez-la souvent avec le reste de l’huile d’arachide, jusqu’à ce que la chair se raffermisse.
     timerMin: 30
-  - text: Retournez-la et continuez à la badigeonner jusqu’à ce que la peau soit cuivrée. Le jus de la cuisse doit couler clair, à 74 °C à cœur.
+  - text: Retournez-la, sauf au four, et badigeonnez-la encore jusqu’à ce que la peau soit cuivrée. Le jus de la cuisse doit couler clair (74 °C à cœur).
     timerMin: 25
   - text: Saupoudrez de piment en poudre des deux côtés et laissez encore un instant sur le feu, sans le brûler.
     timerMin: 2

@@ -7,7 +7,7 @@ category: everyday
 course: main
 moodTags: [comforting, hearty, budget]
 difficulty: 1
-prepMin: 10
+prepMin: 15
 cookMin: 30
 servings: 4
 servedWith: [piment-vert, hanlan]
@@ -21,14 +21,14 @@ ingredients:
   - {quantity: 30, unit: g, name: concentré de tomate}
   - {quantity: 1, unit: tbsp, name: poudre de crevettes}
   - {quantity: 12, unit: cl, name: huile}
-  - {quantity: 70, unit: cl, name: eau}
+  - {quantity: 60, unit: cl, name: eau}
   - {quantity: 2, unit: tsp, name: sel}
 steps:
   - text: Épongez bien les chinchards, petits et déjà vidés. Entaillez-les et frottez-les avec la moitié du sel.
+  - text: Gardez quelques rondelles pour servir et mixez le reste des tomates avec l’ail, le piment rouge et la moitié des oignons rouges.
   - text: Chauffez l’huile dans une grande poêle et dorez les poissons des deux côtés, sans vous éloigner, jusqu’à ce que la chair soit opaque à l’arête.
     timerMin: 12
-  - text: Mixez les tomates, sauf quelques rondelles, avec l’ail, le piment rouge et la moitié des oignons rouges.
-  - text: Dans une marmite, faites réduire cette purée et le concentré de tomate avec un tiers du gras de la poêle, jusqu’à ce qu’elle fonce.
+  - text: Dans une marmite, faites réduire la purée et le concentré de tomate avec un tiers du gras de la poêle, jusqu’à ce qu’elle fonce.
     timerMin: 8
   - text: Ajoutez l’eau, la poudre de crevettes et le reste du sel, puis portez à gros bouillons.
     timerMin: 4

@@ -1,5 +1,5 @@
 name: Piron
-description: "Du gari, de l’eau bouillante, quelques tours de spatule : voilà la plus rapide des pâtes. À Porto-Novo, elle accompagne toujours le porc grillé."
+description: "Du gari, de l’eau bouillante, quelques tours de spatule : voilà la plus rapide des pâtes. À Porto-Novo, elle accompagne volontiers le porc grillé."
 aliases: [Piron blanc, Èba, Bà, Pinon]
 country: Bénin
 region: Sud
@@ -8,7 +8,7 @@ course: side
 moodTags: [tangy, budget, vegetarian]
 difficulty: 1
 prepMin: 3
-cookMin: 7
+cookMin: 10
 servings: 4
 servedWith: [hanlan, kpete, moyo, sauce-crincrin, piment-vert]
 ingredients:
@@ -18,7 +18,7 @@ ingredients:
 steps:
   - text: Étalez le gari sur un plateau et retirez les fibres et les gros grains durs.
   - text: Faites bouillir l’eau avec le sel. Gardez-en une louche de côté et coupez le feu.
-  - text: Versez la semoule en pluie sur toute la surface, jusqu’à ce que le liquide disparaisse dessous.
+  - text: Versez le gari en pluie sur toute la surface, jusqu’à ce que le liquide disparaisse dessous.
   - text: Couvrez et laissez gonfler sans remuer.
     timerMin: 2
   - text: Sur feu doux, écrasez et retournez la pâte jusqu’à ce qu’elle se tienne d’un bloc. Ajoutez la louche réservée s’il reste des grains secs.

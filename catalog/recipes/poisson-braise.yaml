@@ -26,7 +26,7 @@ steps:
   - text: Choisissez de gros tilapias, écaillés et vidés. Épongez-les et entaillez chaque flanc en biais, jusqu’à l’arête.
   - text: Écrasez l’ail, le gingembre pelé, le piment vert et la moitié du persil avec le sel, puis ajoutez le jus de la moitié des citrons verts.
   - text: "Délayez un tiers de cette pâte dans l’huile et gardez ce bol à part : il servira à badigeonner."
-  - text: Garnissez les entailles et le ventre des poissons avec le reste de la pâte. Laissez mariner au réfrigérateur pendant que le charbon prend, dehors.
+  - text: Garnissez les entailles et le ventre des poissons avec le reste de la pâte. Laissez mariner au réfrigérateur pendant que le charbon prend, dehors, ou que le gril du four chauffe.
     timerMin: 30
   - text: Badigeonnez les poissons, serrez-les dans une grille double et posez-la sur braise moyenne. N’y touchez plus avant que la peau soit dorée.
     timerMin: 12

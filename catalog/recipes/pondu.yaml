@@ -24,7 +24,7 @@ ingredients:
   - {quantity: 2, unit: l, name: eau}
   - {quantity: 2, unit: tsp, name: sel}
 steps:
-  - text: Mettez les feuilles de manioc, achetées pilées et décongelées, dans une grande marmite avec l’eau. Ne les goûtez jamais crues.
+  - text: Prenez des feuilles de manioc déjà pilées, décongelées au besoin, et mettez-les dans une grande marmite avec l’eau. Ne les goûtez jamais crues.
   - text: Portez à ébullition, puis faites bouillir au moins une heure, sans couvercle, dans une cuisine aérée. Complétez le niveau si le fond sèche.
     timerMin: 60
   - text: Pendant ce temps, pelez l’aubergine et mixez-la grossièrement avec les oignons, le poireau, le poivron vert et l’ail.

@@ -28,8 +28,9 @@ steps:
     timerMin: 60
   - text: Couchez-la dans une large marmite avec sa marinade, le laurier et l’eau. Faites mijoter à couvert, en la retournant une fois, jusqu’à ce qu’un couteau entre bien dans la cuisse.
     timerMin: 45
-  - text: Égouttez la volaille. Allumez le charbon, toujours dehors, et attendez qu’il se couvre de cendre ; à défaut, chauffez le gril du four.
-  - text: Pendant ce temps, faites bouillir le jus de la marmite avec l’huile jusqu’à ce qu’il nappe la cuillère.
+  - text: Vers la fin de cette cuisson, allumez le charbon, toujours dehors, et attendez qu’il se couvre de cendre ; à défaut, chauffez le gril du four.
+    timerMin: 20
+  - text: Sortez la volaille et faites bouillir le jus de la marmite avec l’huile, jusqu’à ce qu’il nappe la cuillère.
     timerMin: 10
   - text: Grillez la volaille sur braise moyenne en la retournant et en la badigeonnant de ce jus. La peau doit être bien brune et la cuisse à 74 °C au moins.
     timerMin: 20

@@ -28,18 +28,18 @@ ingredients:
   - {quantity: 2, unit: tsp, name: sel}
   - {quantity: 1, unit: tsp, name: poivre}
 steps:
-  - text: Mixez l’ail, le gingembre et le céleri avec le sel et le poivre. Frottez le poulet en morceaux avec la moitié de cette pâte.
+  - text: Mixez l’ail, le gingembre et le céleri avec le sel et le poivre. Frottez le poulet en morceaux, sans le rincer, avec la moitié de cette pâte.
   - text: Coupez les carottes en rondelles, les haricots verts en tronçons et le poivron rouge en lanières. Hachez les oignons et les tomates.
   - text: Dans une grande sauteuse, dorez la viande dans l’huile sur toutes ses faces, puis retirez-la.
     timerMin: 12
   - text: Faites-y fondre les oignons et les tomates avec le reste de la pâte, jusqu’à obtenir une sauce épaisse.
     timerMin: 10
-  - text: Remettez la viande, versez l’eau, couvrez et laissez mijoter.
+  - text: Remettez la viande, versez l’eau et couvrez. Laissez mijoter jusqu’à ce que la chair commence à se rétracter sur l’os.
     timerMin: 20
   - text: Pendant ce temps, pelez les bananes plantains, bien mûres, et coupez-les en rondelles épaisses.
   - text: Chauffez l’huile de friture à 175 °C dans une casserole remplie au tiers au plus. Dorez-y les rondelles par fournées, sans vous éloigner, et égouttez-les.
     timerMin: 12
-  - text: Ajoutez les légumes taillés à la sauteuse. Cuisez jusqu’à ce qu’ils soient juste tendres et que la viande ne soit plus rosée à l’os (74 °C).
+  - text: Ajoutez les carottes, les haricots verts et le poivron rouge à la sauteuse. Couvrez et cuisez jusqu’à ce qu’ils soient juste tendres et la viande cuite à l’os (74 °C).
     timerMin: 10
-  - text: Incorporez les rondelles frites en secouant la sauteuse pour ne pas les écraser. Laissez-les s’imprégner de sauce et servez.
+  - text: Incorporez les plantains frits en secouant la sauteuse pour ne pas les écraser. Laissez-les s’imprégner de sauce et servez.
     timerMin: 3

@@ -23,7 +23,7 @@ ingredients:
 steps:
   - text: Avec des gants, équeutez les piments oiseaux. Mixez-les avec l’ail, le paprika, le laurier sans sa nervure, le sel, l’huile et le jus des deux tiers des citrons.
   - text: "Mettez un tiers de cette sauce au frais dans un bol propre : elle servira à laquer."
-  - text: Sans le rincer, ouvrez le poulet aux ciseaux le long de la colonne. Aplatissez-le de la paume et entaillez cuisses et blancs.
+  - text: Sans le rincer, ouvrez le poulet aux ciseaux le long de la colonne. Aplatissez-le de la paume et entaillez cuisses et blancs. Lavez ensuite vos mains et vos ustensiles.
   - text: Enduisez-le du reste de la sauce, jusque sous la peau, couvrez et laissez mariner au réfrigérateur.
     timerMin: 240
   - text: Avant la fin de l’attente, préparez des braises modérées, dehors, ou chauffez le four à 200 °C.

@@ -24,14 +24,14 @@ ingredients:
   - {quantity: 2, unit: tsp, name: sel}
   - {quantity: 1, unit: tsp, name: poivre}
 steps:
-  - text: Pressez les citrons, en gardant quelques rondelles pour servir. Mêlez le jus à la moutarde, à l’ail écrasé, au sel et au poivre.
+  - text: Prélevez quelques rondelles sur les citrons, pour servir, et pressez le reste. Mêlez le jus à la moutarde, à l’ail écrasé, au sel et au poivre.
   - text: Émincez les oignons. Coupez le poulet en morceaux, sans le rincer, et entaillez la chair.
   - text: Enrobez le tout de marinade, couvrez et laissez reposer au réfrigérateur.
     timerMin: 120
-  - text: Sortez la viande et épongez-la. Égouttez les lamelles dans une passoire en recueillant la marinade.
+  - text: Sortez la viande et épongez-la. Versez le reste dans une passoire, au-dessus d’un bol, pour recueillir la marinade.
   - text: Chauffez l’huile d’arachide dans une cocotte et dorez franchement les morceaux sur toutes leurs faces, puis retirez-les.
     timerMin: 12
-  - text: Mettez les oignons à leur place et faites-les fondre à feu moyen, en remuant, jusqu’à ce qu’ils soient blonds et souples.
+  - text: Mettez les oignons égouttés à leur place et faites-les fondre à feu moyen, en remuant, jusqu’à ce qu’ils soient blonds et souples.
     timerMin: 20
   - text: Ajoutez la marinade, l’eau, le laurier et le piment rouge entier. Faites bouillir à gros bouillons.
     timerMin: 2

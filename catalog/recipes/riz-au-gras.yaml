@@ -1,5 +1,5 @@
 name: Riz au gras
-description: Pas de baptême ni de mariage sans ce riz orangé, gorgé du bouillon de la viande. On le dresse sur un grand plat, avec le chou et les carottes par-dessus.
+description: Un riz orangé, gorgé du bouillon de la viande, pour les jours où la cour est pleine d’invités. On le dresse sur un grand plat, avec le chou et les carottes par-dessus.
 aliases: [Riz gras]
 country: Bénin
 category: festive
@@ -36,8 +36,8 @@ steps:
   - text: Pelez les carottes et coupez-les en tronçons, puis le chou blanc en quartiers. Cuisez-les dans la sauce, à couvert, jusqu’à ce que le couteau y entre.
     timerMin: 15
   - text: Pendant ce temps, mesurez le riz avec un bol, puis rincez-le jusqu’à ce qu’il ne blanchisse plus et égouttez-le.
-  - text: Retirez viande et légumes. Gardez dans la cocotte un bol et demi de bouillon par bol de grains, en complétant au besoin.
-  - text: Versez le riz dans le bouillon bouillant et remuez une fois. Couvrez bien et cuisez à tout petit feu, jusqu’à ce que le liquide soit absorbé.
+  - text: "Retirez viande et légumes et mesurez le bouillon avec le même bol. Il en faut une fois et demie le volume du riz : ôtez le surplus ou complétez."
+  - text: Ramenez-le à ébullition, versez le riz et remuez une fois. Couvrez bien et cuisez à tout petit feu, jusqu’à ce que le liquide soit absorbé.
     timerMin: 20
   - text: Posez viande et légumes dessus, refermez et laissez reposer hors du feu.
     timerMin: 10

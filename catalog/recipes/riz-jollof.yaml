@@ -28,19 +28,19 @@ ingredients:
   - {quantity: 80, unit: cl, name: eau}
   - {quantity: 3, unit: tsp, name: sel}
 steps:
-  - text: Mettez le poulet en morceaux dans une casserole avec l’eau, le thym, un tiers des oignons et la moitié du sel. Faites frémir à couvert.
+  - text: Mettez le poulet en morceaux, sans le rincer, dans une casserole avec l’eau, le thym, un tiers des oignons et la moitié du sel. Faites frémir à couvert, jusqu’à ce qu’il soit tendre.
     timerMin: 25
   - text: Pendant ce temps, mixez les tomates, les poivrons rouges, les piments rouges, l’ail, le gingembre et un autre tiers des oignons.
-  - text: Égouttez la viande et gardez son bouillon. Dorez-la dans l’huile, dans une grande cocotte, jusqu’à 74 °C à cœur. Réservez au chaud.
+  - text: Sortez la viande, épongez-la et gardez son bouillon. Dorez-la dans l’huile, dans une grande cocotte (74 °C à cœur), puis gardez-la au four à 90 °C.
     timerMin: 8
   - text: Dans la même cocotte, faites revenir le reste des oignons émincés avec le concentré de tomate, le curry et le laurier.
     timerMin: 4
   - text: Versez la purée et faites-la réduire de moitié, à demi couvert, jusqu’à ce que le gras remonte.
     timerMin: 15
   - text: Rincez le riz étuvé, enrobez-le de sauce, puis ajoutez le reste du sel et du bouillon juste à hauteur des grains.
-  - text: Fermez avec une feuille d’aluminium et le couvercle. Cuisez à feu très doux, en retournant une fois, jusqu’à ce que les grains soient tendres.
+  - text: Fermez avec une feuille d’aluminium et le couvercle. Cuisez à feu très doux, en remuant une seule fois à mi-cuisson, jusqu’à ce que les grains soient tendres.
     timerMin: 30
   - text: "Montez le feu sans ouvrir ni vous éloigner : le fond doit crépiter et sentir le grillé."
     timerMin: 3
-  - text: Laissez reposer hors du feu, puis aérez à la fourchette et posez la viande dessus.
+  - text: Laissez reposer hors du feu, puis aérez à la fourchette et posez la viande dessus. Servez avec de l’aloko.
     timerMin: 5

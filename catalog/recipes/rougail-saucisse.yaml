@@ -26,14 +26,14 @@ steps:
   - text: Piquez les saucisses fumées, couvrez-les d’eau froide et faites-les bouillir pour les dessaler.
     timerMin: 10
   - text: Pendant ce temps, émincez les oignons et coupez les tomates en petits dés. Pilez l’ail avec les piments verts et le sel.
-  - text: Égouttez la charcuterie et coupez-la en rondelles de 2 cm.
+  - text: Égouttez les saucisses et coupez-les en rondelles de 2 cm.
   - text: Faites roussir les rondelles dans l’huile, dans une marmite en fonte, jusqu’à ce que le fond se couvre de sucs.
     timerMin: 6
-  - text: Ajoutez les lamelles émincées et laissez-les fondre en grattant le fond.
+  - text: Ajoutez les oignons et laissez-les fondre en grattant le fond.
     timerMin: 5
-  - text: Ajoutez la pâte pilée, le curcuma et le thym, et remuez jusqu’à ce que tout soit doré.
+  - text: Ajoutez les aromates pilés, le curcuma et le thym, et remuez jusqu’à ce que tout soit doré.
     timerMin: 1
-  - text: Versez les dés et leur jus, couvrez et laissez mijoter à petit feu jusqu’à ce qu’ils soient fondus.
+  - text: Versez les tomates et leur jus, couvrez et laissez mijoter à petit feu jusqu’à ce qu’elles soient fondues.
     timerMin: 20
   - text: "Découvrez et faites réduire : la sauce doit être épaisse, bien rouge et coller aux rondelles."
     timerMin: 7

@@ -35,5 +35,5 @@ steps:
   - text: Dans un bol, délayez la pâte d’arachide avec du bouillon chaud, louche par louche, jusqu’à obtenir une crème lisse.
   - text: Versez la crème et la purée dans la marmite. Cuisez à petit feu, à découvert, en raclant souvent le fond, jusqu’à ce que l’huile perle.
     timerMin: 25
-  - text: "Ajoutez le wagashi et le piment vert entier, et laissez frémir. La sauce doit couler de la louche : allongez-la un peu si elle a trop épaissi."
+  - text: "Ajoutez le fromage et le piment vert entier, et laissez frémir. La sauce doit couler de la louche : allongez-la un peu si elle a trop épaissi."
     timerMin: 8

@@ -5,7 +5,7 @@ country: Bénin
 region: Sud et Centre
 category: sauce
 course: main
-moodTags: [smoky, hearty]
+moodTags: [smoky, hearty, comforting]
 difficulty: 2
 prepMin: 15
 cookMin: 80
@@ -26,10 +26,10 @@ steps:
   - text: Écrasez l’oignon avec le gingembre et la moitié des piments rouges. Coupez le bœuf en morceaux.
   - text: Mettez le tout dans une marmite avec l’eau et le sel. Couvrez et laissez mijoter jusqu’à ce que la viande cède sous la fourchette.
     timerMin: 55
-  - text: "Moulez l’assrokouin très finement. Il doit sentir bon : des amandes rances ne fileront pas."
+  - text: "Pendant ce temps, moulez l’assrokouin très finement. Il doit sentir bon : des amandes rances ne fileront pas."
   - text: Tiédissez l’huile rouge dans une petite casserole. Hors du feu, délayez-y cette poudre jusqu’au dernier grumeau, sans la faire frire.
   - text: Versez ce mélange dans le bouillon frémissant en tournant vivement.
   - text: Laissez cuire à feu doux et à découvert, en raclant le fond, jusqu’à ce que la sauce gonfle et s’étire en longs fils.
     timerMin: 10
-  - text: Ajoutez le poisson fumé en morceaux sans arêtes, la poudre de crevettes et le reste des piments rouges, entiers. Laissez frémir sans couvrir, puis servez bien chaud.
+  - text: Ajoutez le poisson fumé en morceaux sans arêtes, la poudre de crevettes et le reste des piments rouges, entiers. Laissez frémir sans couvrir, jusqu’à ce que le poisson soit chaud à cœur.
     timerMin: 7

@@ -26,12 +26,12 @@ ingredients:
 steps:
   - text: Détachez les feuilles de crincrin de leurs tiges, lavez-les jusqu’à ce qu’il ne reste plus de sable et hachez-les finement.
   - text: Décortiquez les crevettes et partagez le poisson fumé en morceaux, sans les arêtes.
-  - text: Écrasez les tomates avec l’oignon, le piment rouge et un peu du sel.
+  - text: Écrasez les tomates avec l’oignon, le piment rouge et un tiers du sel.
   - text: Faites frire cette purée dans l’huile rouge, à feu moyen, jusqu’à ce qu’elle soit épaisse. Gardez-la de côté.
     timerMin: 7
   - text: Dans une casserole, portez l’eau à ébullition avec l’afitin et le bicarbonate, qui remplace la potasse et fait filer la sauce.
   - text: Jetez-y les feuilles et cuisez en battant au fouet, jusqu’à ce que la sauce fasse des fils. Ne couvrez jamais, elle brunirait.
     timerMin: 4
-  - text: Ajoutez le poisson fumé, les crevettes et le reste du sel. Laissez frémir jusqu’à ce qu’elles soient roses et opaques.
+  - text: Ajoutez le poisson, le reste du sel et les crevettes. Laissez frémir jusqu’à ce que celles-ci soient roses et opaques.
     timerMin: 4
-  - text: Servez aussitôt, avec une cuillerée de friture rouge au milieu de chaque bol.
+  - text: Servez aussitôt, avec une cuillerée de la purée frite au milieu de chaque bol.

@@ -1,5 +1,5 @@
 name: Sauce fotètè
-description: L’amarante est la plus douce de nos feuilles, et la plus vite cuite. Avec des dés de tomate et du poisson fumé, elle fait un dîner simple qui plaît aux enfants.
+description: L’amarante est une feuille tendre, sans amertume, qui cuit en un instant. Avec des dés de tomate et du poisson fumé, elle fait un dîner simple qui plaît aux enfants.
 aliases: [Fɔtɛtɛ nùsúnnú, Tɛtɛ̀, Sauce d’amarante, Ẹ̀fọ́ tẹ̀tẹ̀]
 country: Bénin
 region: Sud
@@ -26,12 +26,12 @@ steps:
   - text: Arrosez-les d’eau bouillante dans une bassine et attendez qu’elles retombent.
     timerMin: 2
   - text: Égouttez les feuilles et pressez-les doucement, car elles sont fragiles.
-  - text: Coupez les tomates en dés et émincez l’oignon. Ôtez les arêtes du poisson fumé et effeuillez-en la moitié.
+  - text: Coupez les tomates en dés et émincez l’oignon. Ôtez les arêtes du poisson fumé et émiettez-en la moitié.
   - text: Chauffez l’huile et faites-y blondir l’oignon avec l’afitin.
     timerMin: 3
-  - text: Ajoutez les tomates, le sel et le piment vert, entier pour qu’il parfume sans piquer. Laissez fondre à feu moyen.
+  - text: Ajoutez les tomates, le sel et le piment vert, entier pour qu’il parfume sans piquer. Cuisez à feu moyen, jusqu’à ce que les dés s’affaissent.
     timerMin: 7
-  - text: Ajoutez tout le poisson fumé, couvrez et laissez-le s’attendrir dans la sauce.
+  - text: Ajoutez tout le poisson, couvrez et laissez-le s’attendrir dans la sauce.
     timerMin: 3
   - text: Retirez le piment, incorporez les feuilles et réchauffez à découvert. Arrêtez le feu tant qu’elles sont bien vertes.
     timerMin: 3

@@ -4,7 +4,7 @@ aliases: [Gùsí nùsúnnú, Goussi dessi, Égoussi, Ẹ̀gúsí, Sauce sésame,
 country: Bénin
 category: sauce
 course: main
-moodTags: [hearty, comforting]
+moodTags: [hearty, creamy, smoky]
 difficulty: 2
 prepMin: 20
 cookMin: 90
@@ -25,10 +25,10 @@ ingredients:
 steps:
   - text: Coupez le bœuf en morceaux. Faites-le mijoter à couvert avec l’eau, l’ail écrasé et le sel, jusqu’à ce qu’il soit tendre. Gardez le bouillon.
     timerMin: 55
-  - text: Triez le goussi en jetant toute graine moisie ou amère, puis moulez-le en poudre fine.
-  - text: Râpez la moitié des oignons et pétrissez avec cette poudre. Mouillez d’un peu de bouillon tiédi, pour obtenir une pâte qui tient sur la cuillère.
+  - text: Pendant ce temps, triez le goussi en jetant toute graine moisie ou amère, puis moulez-le en poudre fine.
+  - text: Râpez la moitié des oignons et pétrissez-les avec cette poudre. Mouillez d’un peu de bouillon tiédi, pour obtenir une pâte qui tient sur la cuillère.
   - text: Écrasez les tomates avec le piment rouge et le reste des oignons.
-  - text: Chauffez l’huile rouge à feu moyen et faites-y réduire la purée, jusqu’à ce qu’elle fonce.
+  - text: Dans une large marmite, chauffez l’huile rouge à feu moyen et faites-y réduire la purée, jusqu’à ce qu’elle fonce.
     timerMin: 10
   - text: Ajoutez la viande, son bouillon et le poisson fumé sans arêtes, puis ramenez à petits bouillons.
   - text: Déposez la pâte dans la sauce par petites cuillerées. Couvrez et cuisez à feu doux sans remuer, jusqu’à ce que les boulettes soient fermes à cœur.

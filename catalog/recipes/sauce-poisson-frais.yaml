@@ -5,7 +5,7 @@ country: Bénin
 region: Lacs et lagunes du Sud
 category: sauce
 course: main
-moodTags: [light, fresh]
+moodTags: [light, fresh, spicy]
 difficulty: 1
 prepMin: 15
 cookMin: 25
@@ -23,7 +23,7 @@ ingredients:
   - {quantity: 40, unit: cl, name: eau}
   - {quantity: 1.5, unit: tsp, name: sel}
 steps:
-  - text: Faites écailler et vider les tilapias. Coupez-les en darnes épaisses et entaillez les queues.
+  - text: Prenez de gros tilapias, écaillés et vidés. Coupez-les en darnes épaisses et entaillez les queues.
   - text: Frottez les morceaux avec le jus du citron vert et la moitié du sel. Gardez-les au frais.
   - text: Écrasez les tomates avec l’oignon, l’ail et le gingembre.
   - text: Versez cette purée dans une marmite large avec l’eau, l’huile rouge et le reste du sel. Faites bouillir jusqu’à ce que la mousse disparaisse.

@@ -27,9 +27,9 @@ steps:
   - text: Ébouillantez les rubans pour adoucir leur parfum, puis rincez-les à froid et pressez-les.
     timerMin: 4
   - text: Hachez les tomates et l’oignon. Écrasez l’afitin avec la moitié des piments rouges.
-  - text: Chauffez l’huile rouge à feu moyen. Faites-y revenir tout cela avec le sel, jusqu’à obtenir une compote épaisse.
+  - text: Chauffez l’huile rouge à feu moyen. Faites-y revenir les légumes et le condiment écrasé avec le sel, jusqu’à obtenir une compote épaisse.
     timerMin: 8
-  - text: Moulez le goussi et mouillez-le d’un peu de l’eau, juste assez pour former une pâte.
+  - text: Triez le goussi, moulez-le et mouillez-le d’une partie de l’eau, juste assez pour former une pâte.
   - text: Versez le reste de l’eau dans la sauce et émiettez-y la pâte. Couvrez et laissez-la prendre en grains, sans remuer.
     timerMin: 8
   - text: Ajoutez les feuilles, le poisson fumé sans arêtes et le reste des piments rouges, entiers. Laissez mijoter jusqu’à ce que les rubans soient tendres et luisants.

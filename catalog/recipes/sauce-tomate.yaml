@@ -4,7 +4,7 @@ aliases: [Nùsúnnú]
 country: Bénin
 category: sauce
 course: main
-moodTags: [comforting, hearty]
+moodTags: [comforting, hearty, mild]
 difficulty: 1
 prepMin: 15
 cookMin: 90
@@ -30,7 +30,7 @@ steps:
   - text: Sortez la viande et épongez-la bien. Versez le bouillon dans un bol et essuyez la marmite.
   - text: Chauffez-y l’huile et faites frire les morceaux jusqu’à ce qu’ils soient bien bruns, puis retirez-les.
     timerMin: 6
-  - text: Baissez le feu et versez la purée et le concentré de tomate, en prenant garde aux éclaboussures. Laissez réduire jusqu’à ce que l’acidité ait disparu.
+  - text: Baissez le feu et versez la purée et le concentré de tomate, en prenant garde aux éclaboussures. Laissez réduire jusqu’à ce que la sauce fonce et perde son acidité.
     timerMin: 18
   - text: Allongez avec le bouillon, remettez la viande et ajoutez le piment vert entier. Laissez frémir jusqu’à ce que la sauce soit brillante, mais encore coulante.
     timerMin: 10

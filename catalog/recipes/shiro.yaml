@@ -7,8 +7,8 @@ category: sauce
 course: main
 moodTags: [vegetarian, creamy, spicy, budget]
 difficulty: 1
-prepMin: 8
-cookMin: 27
+prepMin: 10
+cookMin: 30
 servings: 4
 servedWith: [injera]
 ingredients:
@@ -25,9 +25,9 @@ steps:
   - text: Hachez très finement les oignons et l’ail. Râpez les tomates.
   - text: Dans une casserole sèche, remuez la farine de pois chiches à feu moyen jusqu’à ce qu’elle sente la noisette. Versez-la dans un bol.
     timerMin: 2
-  - text: Faites blondir le hachis dans l’huile, dans la même casserole.
+  - text: Faites blondir les oignons et l’ail dans l’huile, dans la même casserole.
     timerMin: 5
-  - text: Ajoutez le berbéré puis, aussitôt, la pulpe râpée. Laissez réduire en pâte.
+  - text: Ajoutez le berbéré puis, aussitôt, les tomates râpées. Laissez réduire en pâte.
     timerMin: 3
   - text: Versez l’eau et le sel et portez à frémissement.
   - text: Jetez-y la farine grillée en pluie fine, en fouettant sans arrêt pour éviter les grumeaux.

@@ -7,7 +7,7 @@ category: grill
 course: main
 moodTags: [sweet, tangy, smoky]
 difficulty: 2
-prepMin: 520
+prepMin: 550
 cookMin: 25
 servings: 4
 servedWith: [chakalaka, pate-blanche]
@@ -28,11 +28,13 @@ steps:
     timerMin: 5
   - text: Ajoutez la confiture d’abricots, le vinaigre, l’eau, le laurier et le sel. Laissez frémir jusqu’à ce que la marinade soit sirupeuse.
     timerMin: 4
-  - text: Laissez-la refroidir complètement. Coupez l’agneau, pris dans le gigot, en cubes de 3 cm.
+  - text: Laissez-la refroidir complètement, le temps de couper l’agneau, pris dans le gigot, en cubes de 3 cm.
+    timerMin: 20
   - text: Enrobez la viande de marinade, couvrez et laissez au moins 8 heures au réfrigérateur.
-  - text: Le jour même, allumez le charbon dehors. Ébouillantez les abricots secs et laissez-les gonfler. Faites aussi tremper des piques en bois.
+  - text: Le jour même, ébouillantez les abricots secs et laissez-les gonfler. Faites aussi tremper des piques en bois.
     timerMin: 15
-  - text: Coupez le reste des oignons rouges en quartiers. Montez les brochettes en alternant viande, fruits et quartiers.
+  - text: "Sans attendre, allumez le charbon dehors : il doit être couvert de cendre au moment de griller."
+  - text: Coupez le reste des oignons rouges en quartiers. Montez les brochettes en alternant viande, abricots et oignons.
   - text: "Faites bouillir la marinade restante à gros bouillons : elle a touché la viande crue."
     timerMin: 3
   - text: Grillez sur des braises modérées, en tournant et en badigeonnant souvent, jusqu’à ce que les bords caramélisent (63 °C à cœur).

@@ -44,4 +44,4 @@ steps:
     timerMin: 5
   - text: Découvrez la viande et faites réduire la sauce jusqu’à ce qu’elle soit courte et onctueuse.
     timerMin: 12
-  - text: Disposez dessus les fruits confits et leur sirop, parsemez de la garniture grillée et servez dans le plat.
+  - text: Disposez dessus les fruits confits et leur sirop, parsemez des amandes et du sésame et servez dans le plat.

@@ -8,7 +8,7 @@ course: snack
 moodTags: [sweet, streetFood, vegetarian, budget]
 difficulty: 1
 prepMin: 8
-cookMin: 12
+cookMin: 18
 servings: 4
 servedWith: [piment-vert, ata]
 ingredients:

@@ -24,9 +24,9 @@ steps:
   - text: Choisissez du mouton tendre, dans le gigot, et taillez-le en fines lamelles en gardant un peu de gras.
   - text: Écrasez l’ail et le gingembre avec le sel et la moitié de l’huile d’arachide. Massez-en la viande et laissez mariner au réfrigérateur.
     timerMin: 60
-  - text: Pendant ce temps, faites tremper des piques en bois et allumez le charbon, toujours dehors. Attendez que les braises soient couvertes de cendre.
+  - text: Pendant ce temps, faites tremper des piques en bois. Vers la fin de l’attente, allumez le charbon, toujours dehors, et laissez-le se couvrir de cendre.
   - text: Mélangez la poudre de kluiklui et le piment en poudre. Mettez-en le tiers de côté pour la table, loin de la viande crue.
-  - text: Délayez une cuillerée du mélange dans le reste de l’huile d’arachide, pour arroser.
+  - text: Délayez un peu du mélange restant dans le reste de l’huile d’arachide, pour arroser.
   - text: Enfilez les lamelles en accordéon sur les piques, puis roulez-les dans ce qui reste d’épices.
   - text: Grillez les brochettes sur des braises moyennes, en les tournant et en les badigeonnant, jusqu’à ce que les bords croustillent (63 °C à cœur au moins).
     timerMin: 12

@@ -20,7 +20,7 @@ steps:
   - text: Baissez le feu au minimum et versez la farine en pluie rapide, sans cesser de tourner à la spatule.
   - text: Calez bien la marmite et battez la pâte en la ramenant vers vous, jusqu’à ce qu’elle brunisse et ne montre plus de point clair.
     timerMin: 3
-  - text: Creusez-la de quelques trous, versez-y l’eau réservée et laissez cuire à couvert, à feu doux.
+  - text: Creusez-la de quelques trous, videz-y le bol mis de côté et laissez cuire à couvert, à feu doux.
     timerMin: 5
   - text: Battez de nouveau jusqu’à ce qu’elle ait tout bu, qu’elle brille et s’étire sous la spatule.
     timerMin: 2

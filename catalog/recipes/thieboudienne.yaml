@@ -32,17 +32,17 @@ ingredients:
 steps:
   - text: "Pilez le persil avec l’ail, le poivre, la moitié des piments rouges et un tiers du sel : c’est la farce, le rof."
   - text: Coupez le mérou en darnes épaisses, fendez la chair en deux endroits et poussez-y la farce.
-  - text: Pelez les carottes et le manioc doux, ôtez sa fibre centrale et tronçonnez-les. Coupez le chou blanc en quartiers et fendez les aubergines.
+  - text: Pelez les carottes et le manioc doux, puis tronçonnez-les en ôtant la fibre centrale du manioc. Coupez le chou blanc en quartiers et fendez les aubergines.
   - text: Chauffez l’huile d’arachide dans une grande marmite, dorez les darnes épongées sur les deux faces et retirez-les.
     timerMin: 6
   - text: Faites-y revenir les oignons hachés, les tomates écrasées et le concentré de tomate jusqu’à obtenir une pâte rouge sombre.
     timerMin: 10
-  - text: Ajoutez l’eau, le guedj rincé, les légumes, le reste du sel et le reste des piments rouges, entiers. Faites bouillir à demi couvert.
+  - text: Ajoutez l’eau, le guedj rincé, les légumes, le reste du sel et le reste des piments rouges, entiers. Faites bouillir à demi couvert, jusqu’à ce que les racines soient presque tendres.
     timerMin: 25
   - text: Posez les darnes dessus et laissez frémir jusqu’à ce qu’elles soient opaques à l’arête et les racines tendres jusqu’au cœur.
     timerMin: 12
   - text: Sortez poisson et légumes à l’écumoire et gardez-les au chaud, couverts, avec une louche de bouillon.
-  - text: "Rincez le riz brisé et versez-le dans la marmite. Le bouillon doit le dépasser d’un doigt à peine : retirez le surplus."
-  - text: Couvrez et cuisez à feu très doux, en retournant les grains à mi-cuisson, jusqu’à ce qu’ils soient tendres et secs.
+  - text: "Rincez le riz brisé et versez-le dans la marmite. Le bouillon doit le dépasser d’un doigt à peine : retirez le surplus ou complétez."
+  - text: Couvrez et cuisez à feu très doux, en retournant le riz à mi-cuisson, jusqu’à ce qu’il soit tendre et sec.
     timerMin: 30
-  - text: Étalez-les sur un grand plateau, le poisson au centre et les légumes tout autour.
+  - text: Étalez-le sur un grand plateau, le poisson au centre et les légumes tout autour.

@@ -7,7 +7,7 @@ category: everyday
 course: main
 moodTags: [spicy, streetFood, vegetarian, budget]
 difficulty: 2
-prepMin: 40
+prepMin: 45
 cookMin: 50
 servings: 4
 servedWith: [poisson-frit, dja]
@@ -30,7 +30,9 @@ steps:
   - text: Ébouillantez les feuilles de bananier et coupez-les en rectangles. Déposez une louche de pâte sur chacun et pliez sans serrer.
   - text: Cuisez à la vapeur vive, à couvert, jusqu’à ce qu’une lame plantée au centre ressorte propre.
     timerMin: 45
-  - text: Hachez la moitié des oignons rouges et faites-les dorer dans l’huile d’arachide.
+  - text: Pendant ce temps, hachez la moitié des oignons rouges et faites-les dorer dans l’huile d’arachide.
     timerMin: 5
-  - text: Déballez les pains, coupez-les en tranches et arrosez-les de cette friture.
+  - text: Laissez les pains raffermir hors du cuiseur, sinon ils s’effritent sous le couteau.
+    timerMin: 10
+  - text: Déballez-les, coupez-les en tranches et arrosez-les de la friture.
   - text: Poudrez de piment en poudre mêlé au reste du sel, et garnissez du reste des oignons rouges en anneaux.

@@ -8,7 +8,7 @@ course: main
 moodTags: [crispy, spicy, vegetarian]
 difficulty: 1
 prepMin: 8
-cookMin: 32
+cookMin: 37
 servings: 4
 servedWith: [atassi, wassa-wassa, sauce-arachide, dja, riz-blanc]
 ingredients:
@@ -26,6 +26,6 @@ steps:
   - text: Pendant ce temps, écrasez les piments rouges, l’oignon et les tomates épépinées avec le reste du sel.
   - text: Égouttez le fromage, recoupez-le en triangles épais comme le pouce et séchez-les bien dans un torchon.
   - text: Chauffez l’huile de friture à 175 °C dans une grande sauteuse, remplie au tiers au plus, et restez à côté.
-  - text: Dorez les triangles sur leurs deux faces. Sortez-les dès qu’ils sont blonds, sinon ils durcissent.
+  - text: Dorez les triangles sur leurs deux faces, par fournées s’ils se touchent. Sortez-les dès qu’ils sont blonds, sinon ils durcissent.
     timerMin: 6
   - text: Égouttez sur du papier et servez chaud, avec la sauce dans une coupelle.

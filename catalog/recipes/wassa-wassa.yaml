@@ -5,7 +5,7 @@ country: Bénin
 region: Nord
 category: everyday
 course: main
-moodTags: [hearty, streetFood, budget]
+moodTags: [hearty, spicy, streetFood, vegetarian]
 difficulty: 3
 prepMin: 35
 cookMin: 50
@@ -26,7 +26,7 @@ steps:
   - text: Rincez-les à froid en les séparant avec les doigts, deux ou trois fois, pour ôter l’amertume. Égouttez bien.
   - text: Aspergez-les du reste de l’eau, où vous aurez fait fondre le sel, et remettez à la vapeur jusqu’à ce qu’ils soient tendres et presque noirs.
     timerMin: 20
-  - text: Hachez la moitié des oignons rouges et la moitié des piments rouges, puis faites-les blondir dans l’huile d’arachide.
+  - text: Pendant ce temps, hachez la moitié des oignons rouges et la moitié des piments rouges, puis faites-les blondir dans l’huile d’arachide.
     timerMin: 5
-  - text: Versez sur le couscous et égrenez à la fourchette.
+  - text: Versez cette friture sur le couscous et égrenez à la fourchette.
   - text: Garnissez du reste des oignons rouges en anneaux et du reste des piments rouges. Servez avec du dja et du wagashi frit.

@@ -16,7 +16,7 @@ ingredients:
   - {quantity: 200, unit: g, name: farine de maïs}
   - {quantity: 1, name: oignon}
   - {quantity: 10, unit: cl, name: huile rouge}
-  - {quantity: 1.6, unit: l, name: eau}
+  - {quantity: 1.4, unit: l, name: eau}
   - {quantity: 1.5, unit: tsp, name: sel}
 steps:
   - text: Triez le niébé, rouge de préférence, et laissez-le tremper largement couvert.
@@ -27,8 +27,8 @@ steps:
     timerMin: 45
   - text: Pendant ce temps, chauffez la farine de maïs à sec dans une poêle, en remuant, jusqu’à ce qu’elle sente le grillé.
     timerMin: 5
-  - text: "Ajoutez le sel et l’huile rouge aux haricots. Le jus doit les dépasser d’un bon doigt : complétez au besoin, puis mettez-en une louche de côté."
-  - text: Versez la farine de maïs en pluie, à feu doux, en tournant à la spatule jusqu’à obtenir une masse épaisse.
+  - text: "Ajoutez le sel et l’huile rouge aux haricots. Le jus doit les dépasser d’un bon doigt : ôtez-en ou complétez, puis mettez-en une louche de côté."
+  - text: Versez la farine grillée en pluie, à feu doux, en tournant à la spatule jusqu’à obtenir une masse épaisse.
   - text: Arrosez du jus réservé et couvrez. Laissez cuire en retournant la pâte de temps en temps, jusqu’à ce qu’elle se détache de la marmite.
     timerMin: 15
   - text: Moulez dans un bol mouillé et démoulez sur les assiettes. Servez chaud, avec le dja et le poisson frit.
