@@ -1,4 +1,8 @@
-- {singular: abricot sec, plural: abricots secs, aisle: fruits}
+- singular: abricot sec
+  plural: abricots secs
+  aisle: fruits
+  explanation: Les abricots secs bien orange sont traités aux sulfites, un allergène.
+  substitute: Des abricots secs bruns, sans sulfites, au rayon bio.
 - singular: achatine
   plural: achatines
   aisle: meatAndFish
@@ -105,10 +109,18 @@
   explanation: Un petit crabe de lagune ou de terre, cuit dans sa carapace. C’est un crustacé.
   substitute: Des étrilles ou des pinces de tourteau.
 - {singular: crevette, plural: crevettes, aisle: meatAndFish}
-- {singular: cube de bouillon, plural: cubes de bouillon, aisle: spices}
+- singular: cube de bouillon
+  plural: cubes de bouillon
+  aisle: spices
+  explanation: Un assaisonnement très salé. Selon la marque, il contient du gluten, du soja, du céleri, de la moutarde ou des crustacés.
+  substitute: Un cube de volaille ou de légumes, ou simplement un peu plus de sel.
 - {singular: cumin, plural: cumin, aisle: spices}
 - {singular: curcuma, plural: curcuma, aisle: spices}
-- {singular: curry, plural: curry, aisle: spices}
+- singular: curry
+  plural: curry
+  aisle: spices
+  explanation: Un mélange d’épices en poudre, qui contient souvent de la moutarde et parfois du céleri.
+  substitute: Du curcuma, du cumin et de la coriandre moulue, à parts égales.
 - {singular: datte, plural: dattes, aisle: fruits}
 - {singular: dorade, plural: dorades, aisle: meatAndFish}
 - singular: doyiwé
@@ -137,9 +149,9 @@
   substitute: De la farine de millet, avec un filet de citron en fin de cuisson.
 - singular: farine de niébé
   plural: farine de niébé
-  aisle: legumesAndNuts
+  aisle: grains
   explanation: Farine de haricots niébé crus, à toujours cuire à cœur.
-  substitute: De la farine de pois chiche, au goût plus marqué.
+  substitute: De la farine de pois chiches, au goût plus marqué.
 - singular: farine de pois chiches
   plural: farine de pois chiches
   aisle: grains
@@ -181,7 +193,7 @@
   plural: feuilles de crincrin
   aisle: vegetables
   explanation: Les petites feuilles de la corète, qui rendent la sauce filante en cuisant.
-  substitute: Des feuilles de mloukhia surgelées, ou des épinards hachés avec quelques gombos.
+  substitute: Des épinards hachés avec quelques gombos ou, en épicerie orientale, des feuilles de mloukhia surgelées.
 - singular: feuille de fotètè
   plural: feuilles de fotètè
   aisle: vegetables
@@ -205,7 +217,7 @@
 - singular: feuille de ndolé
   plural: feuilles de ndolé
   aisle: vegetables
-  explanation: Les feuilles amères de la vernonia, l’amanvivè du Bénin. Elles se vendent lavées et hachées, souvent surgelées.
+  explanation: Les feuilles amères de la vernonie, l’amanvivè du Bénin. Elles se vendent lavées et hachées, souvent surgelées.
   substitute: Du chou kale haché, avec un peu de roquette pour l’amertume.
 - singular: feuille de sorgho
   plural: feuilles de sorgho
@@ -244,8 +256,8 @@
 - singular: goussi
   plural: goussi
   aisle: legumesAndNuts
-  explanation: Des graines de courge décortiquées, que l’on moud pour les sauces. Malgré leurs surnoms, ce ne sont ni du sésame ni des pistaches.
-  substitute: Des graines de courge moulues, qui verdissent la sauce.
+  explanation: Les graines blanches d’une courge africaine, décortiquées, que l’on moud pour les sauces. Malgré leurs surnoms, ce ne sont ni du sésame ni des pistaches.
+  substitute: Des graines de courge ordinaires, moulues, qui verdissent la sauce.
 - {singular: gras de bœuf, plural: gras de bœuf, aisle: meatAndFish}
 - {singular: graine de cumin, plural: graines de cumin, aisle: spices}
 - {singular: graine de sésame, plural: graines de sésame, aisle: legumesAndNuts}
@@ -254,7 +266,11 @@
   aisle: meatAndFish
   explanation: Un poisson sénégalais fermenté, salé et séché, proche du lanhouin. Un petit morceau parfume toute une marmite.
   substitute: Quelques anchois salés ou un trait de nuoc-mâm.
-- {singular: haricot blanc à la tomate, plural: haricots blancs à la tomate, aisle: pantry}
+- singular: haricot blanc à la tomate
+  plural: haricots blancs à la tomate
+  aisle: pantry
+  explanation: Des haricots déjà cuits, en conserve dans une sauce tomate un peu sucrée, vendus aussi sous le nom de « baked beans ».
+  substitute: Des haricots blancs en conserve, égouttés, avec un peu de coulis de tomate.
 - {singular: haricot rouge sec, plural: haricots rouges secs, aisle: legumesAndNuts}
 - {singular: haricot vert, plural: haricots verts, aisle: vegetables}
 - singular: harissa
@@ -263,7 +279,11 @@
   explanation: La purée tunisienne de piments rouges, à l’ail, au carvi et à la coriandre.
   substitute: On la trouve en tube ; à défaut, du piment en poudre avec un peu d’ail.
 - {singular: huile, plural: huile, aisle: pantry}
-- {singular: huile d’arachide, plural: huile d’arachide, aisle: pantry}
+- singular: huile d’arachide
+  plural: huile d’arachide
+  aisle: pantry
+  explanation: Artisanale, comme celle d’Agonlin, elle n’est pas raffinée et garde le parfum de la graine. À éviter en cas d’allergie à l’arachide.
+  substitute: De l’huile de tournesol.
 - {singular: huile d’olive, plural: huile d’olive, aisle: pantry}
 - {singular: huile de friture, plural: huile de friture, aisle: pantry}
 - singular: huile rouge
@@ -285,9 +305,13 @@
   plural: lafun
   aisle: grains
   explanation: Farine de manioc fermenté puis séché, à acheter toute prête.
-  substitute: De la farine de manioc, qui n’a pas son acidité.
+  substitute: De la farine de manioc, au rayon bio, moins acidulée.
 - {singular: lait, plural: lait, aisle: dairyAndEggs}
-- {singular: lait concentré, plural: lait concentré, aisle: pantry}
+- singular: lait concentré
+  plural: lait concentré
+  aisle: pantry
+  explanation: Du lait de vache épaissi, vendu en boîte. Prenez-le non sucré quand la recette compte déjà du sucre.
+  substitute: Du lait concentré sucré, en supprimant le sucre de la recette.
 - {singular: lait de coco, plural: lait de coco, aisle: pantry}
 - singular: lanhouin
   plural: lanhouin
@@ -343,7 +367,7 @@
   plural: niébé
   aisle: legumesAndNuts
   explanation: Le petit haricot blanc ou rouge que l’on appelle simplement « haricot » au Bénin.
-  substitute: Des cornilles, ou des haricots blancs quand les grains restent entiers.
+  substitute: Des cornilles, qui sont le même haricot ; les haricots blancs, plus longs à cuire, ne conviennent qu’aux plats de grains entiers.
 - singular: niter kibbeh
   plural: niter kibbeh
   aisle: dairyAndEggs
@@ -359,7 +383,7 @@
   plural: ogui
   aisle: grains
   explanation: Amidon de maïs fermenté, vendu en pâte blanche, humide et acidulée.
-  substitute: La moitié de son poids en fécule de maïs, avec un peu de jus de citron, en approche le goût.
+  substitute: La moitié de son poids en fécule de maïs, avec un peu de jus de citron ; pour l’adoyo, le citron suffit.
 - {singular: oignon, plural: oignons, aisle: vegetables}
 - {singular: oignon rouge, plural: oignons rouges, aisle: vegetables}
 - {singular: pain, plural: pains, aisle: grains}
@@ -435,7 +459,7 @@
 - singular: poudre de kluiklui
   plural: poudre de kluiklui
   aisle: spices
-  explanation: Des bâtonnets d’arachide frits, réduits en poudre pour enrober les grillades.
+  explanation: Des bâtonnets d’arachide frits, réduits en poudre pour enrober les grillades. L’arachide est un allergène majeur.
   substitute: Des cacahuètes grillées finement moulues.
 - {singular: poulet, plural: poulets, aisle: meatAndFish}
 - singular: poulet bicyclette
@@ -444,7 +468,11 @@
   explanation: Le poulet de village, élevé en liberté, à la chair ferme et goûteuse.
   substitute: Un poulet fermier, qui cuit plus vite.
 - {singular: pruneau, plural: pruneaux, aisle: fruits}
-- {singular: raisin sec, plural: raisins secs, aisle: fruits}
+- singular: raisin sec
+  plural: raisins secs
+  aisle: fruits
+  explanation: Les raisins secs, surtout blonds, contiennent souvent des sulfites, un allergène.
+  substitute: Des raisins secs sans sulfites, au rayon bio.
 - {singular: riz, plural: riz, aisle: grains}
 - {singular: riz basmati, plural: riz basmati, aisle: grains}
 - singular: riz brisé
@@ -483,7 +511,7 @@
   plural: tapioca
   aisle: grains
   explanation: Fécule de manioc séchée en grains irréguliers, qui deviennent transparents à la cuisson.
-  substitute: Des perles du Japon.
+  substitute: Des perles du Japon, qui cuisent un peu plus longtemps.
 - singular: tête de mouton
   plural: têtes de mouton
   aisle: meatAndFish

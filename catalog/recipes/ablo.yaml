@@ -8,7 +8,7 @@ course: side
 moodTags: [mild, light, streetFood, vegetarian]
 difficulty: 2
 prepMin: 115
-cookMin: 35
+cookMin: 40
 servings: 6
 servedWith: [poisson-frit, dja, piment-vert, gboma-dessi]
 ingredients:
@@ -25,10 +25,11 @@ steps:
   - text: "Laissez-la tiédir dans un saladier : vous devez pouvoir y garder le doigt."
     timerMin: 15
   - text: Pendant ce temps, délayez la levure boulangère et le sucre dans le reste de l’eau, à peine tiède.
-  - text: Versez sur la bouillie, ajoutez le reste de la farine de riz, la fécule de maïs et le sel. Fouettez jusqu’à obtenir une pâte lisse qui coule en ruban épais.
+  - text: Versez sur la bouillie, ajoutez le reste de la farine de riz, la fécule de maïs et le sel.
+  - text: Fouettez jusqu’à obtenir une pâte lisse qui coule en ruban épais.
   - text: Couvrez et laissez lever au chaud, jusqu’à ce que la pâte soit gonflée et pleine de bulles.
     timerMin: 90
   - text: Graissez de petits moules avec l’huile. Remuez doucement la pâte et remplissez-les aux deux tiers.
-  - text: Cuisez à la vapeur, par fournées, sous un couvercle enveloppé d’un torchon noué. Une pique doit ressortir sèche.
+  - text: Cuisez chaque fournée à la vapeur, sous un couvercle enveloppé d’un torchon noué loin de la flamme. Une pique doit ressortir sèche.
     timerMin: 15
   - text: Attendez un instant avant de démouler, et servez tiède avec du dja.

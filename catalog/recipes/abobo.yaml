@@ -8,7 +8,7 @@ course: main
 moodTags: [comforting, hearty, vegetarian, budget]
 difficulty: 1
 prepMin: 250
-cookMin: 65
+cookMin: 70
 servings: 4
 servedWith: [dja, massa, aloko]
 ingredients:
@@ -20,7 +20,7 @@ ingredients:
   - {quantity: 8, unit: cl, name: huile rouge}
   - {quantity: 120, unit: g, name: gari}
 steps:
-  - text: Étalez le niébé pour ôter les cailloux et les grains percés, puis faites-le tremper dans un grand saladier.
+  - text: Étalez le niébé, rouge de préférence, pour ôter les cailloux et les grains percés, puis faites-le tremper, largement couvert.
     timerMin: 240
   - text: Égouttez, mettez en marmite avec l’eau et maintenez une forte ébullition au moins 10 minutes, en écumant.
     timerMin: 10

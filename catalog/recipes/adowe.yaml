@@ -1,5 +1,5 @@
 name: Adowè
-description: Une purée de haricots blancs sans leur peau, douce et fine comme une crème. On y creuse un puits d’huile rouge où chacun trempe son pain.
+description: Une purée de niébé blanc débarrassé de sa peau, douce et fine comme une crème. On y creuse un puits d’huile rouge où chacun trempe son pain.
 aliases: [Purée de haricots]
 country: Bénin
 region: Sud
@@ -20,10 +20,10 @@ ingredients:
 steps:
   - text: Choisissez du niébé blanc et faites-le tremper juste assez pour que sa peau se ride.
     timerMin: 15
-  - text: Frottez les grains à pleines mains, puis rincez en laissant partir les peaux qui flottent. Recommencez jusqu’à ce qu’ils soient tous nus.
+  - text: Frottez les grains à pleines mains, puis rincez en laissant partir les peaux qui flottent. Recommencez jusqu’à ce qu’il n’en reste plus.
   - text: Remettez-les à tremper pour qu’ils gonflent, puis égouttez.
     timerMin: 45
-  - text: Faites-les bouillir fort dans l’eau pendant au moins 10 minutes, à découvert, en retirant la mousse.
+  - text: Faites bouillir fort les haricots dans l’eau pendant au moins 10 minutes, à découvert, en retirant la mousse.
     timerMin: 10
   - text: Couvrez à demi et cuisez à feu doux, en remuant de temps en temps, jusqu’à ce qu’ils se défassent tout seuls.
     timerMin: 50

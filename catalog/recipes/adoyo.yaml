@@ -19,13 +19,13 @@ ingredients:
   - {quantity: 130, unit: g, name: sucre}
   - {quantity: 24, name: glaçons}
 steps:
-  - text: Délayez dans l’eau de l’ogui acheté frais, sans moisissure. Couvrez et laissez reposer jusqu’à ce que l’amidon soit tombé au fond.
+  - text: Prenez de l’ogui bien frais, sans moisissure, et délayez-le dans l’eau. Couvrez et laissez reposer jusqu’à ce que l’amidon soit tombé au fond.
     timerMin: 120
   - text: Versez doucement le liquide du dessus dans une marmite. Gardez le dépôt blanc au frais pour une bouillie.
   - text: Brossez et rincez l’ananas, puis coupez-le en morceaux avec sa peau, qui donne couleur et parfum.
   - text: Mettez-le dans la marmite avec la citronnelle écrasée et faites bouillir à demi couvert, jusqu’à ce que le jus soit bien jaune.
     timerMin: 25
-  - text: Filtrez en pressant les fruits, ajoutez le sucre et laissez tiédir.
+  - text: Filtrez en pressant les morceaux, ajoutez le sucre et laissez tiédir.
     timerMin: 30
   - text: Placez au réfrigérateur dans une carafe, et buvez dans les deux jours.
     timerMin: 120

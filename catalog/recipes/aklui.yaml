@@ -8,7 +8,7 @@ course: snack
 moodTags: [tangy, comforting, vegetarian, budget]
 difficulty: 2
 prepMin: 25
-cookMin: 20
+cookMin: 25
 servings: 4
 servedWith: [yovo-doko, ata]
 ingredients:
@@ -22,7 +22,7 @@ steps:
   - text: Roulez les miettes sous la main, en cercles, jusqu’à obtenir des perles grosses comme des grains de poivre.
   - text: Étalez-les sur un plateau et laissez-les sécher un peu, pour qu’elles tiennent à la cuisson.
     timerMin: 10
-  - text: Dans un bol, délayez le reste du mawè avec un peu d’eau froide. Faites bouillir le reste de l’eau dans une marmite.
+  - text: Dans un bol, délayez le reste du mawè avec un peu de l’eau, froide. Faites bouillir le reste de l’eau dans une marmite.
   - text: Jetez-y les perles en pluie. Attendez qu’elles raffermissent avant de remuer doucement, et cuisez jusqu’à ce qu’elles ne soient plus farineuses.
     timerMin: 10
   - text: Versez le contenu du bol en tournant et laissez frémir, jusqu’à ce que la bouillie nappe la louche.

@@ -12,14 +12,15 @@ cookMin: 10
 servings: 4
 servedWith: []
 ingredients:
-  - {quantity: 250, unit: g, name: ogui}
+  - {quantity: 200, unit: g, name: ogui}
   - {quantity: 80, unit: cl, name: eau}
   - {quantity: 20, unit: cl, name: lait concentré}
   - {quantity: 50, unit: g, name: sucre}
   - {quantity: 12, name: glaçons}
 steps:
-  - text: Délayez l’ogui dans les trois quarts de l’eau et filtrez. Achetez-le bien frais, sans tache et à l’odeur de yaourt.
+  - text: Prenez de l’ogui bien frais, sans tache et à l’odeur de yaourt. Délayez-le dans les trois quarts de l’eau et filtrez.
   - text: Chauffez à feu moyen en fouettant, jusqu’à ce que le mélange épaississe et fasse ses premières bulles.
+    timerMin: 5
   - text: "Laissez frémir en remuant, puis arrêtez : il doit rester une crème blanche, bien moins cuite qu’un akassa."
     timerMin: 3
   - text: Versez dans un plat large et laissez tiédir.

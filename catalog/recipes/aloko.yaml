@@ -8,7 +8,7 @@ course: side
 moodTags: [sweet, streetFood, vegetarian]
 difficulty: 1
 prepMin: 8
-cookMin: 12
+cookMin: 17
 servings: 4
 servedWith: [poisson-braise, dja, poulet-bicyclette-braise]
 ingredients:

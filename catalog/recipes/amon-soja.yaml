@@ -1,5 +1,5 @@
 name: Fromage de soja frit
-description: Le cousin végétal du wagashi, vendu par bassines à la sortie des écoles. Ses cubes gonflent à la friture et remplacent la viande sur le riz ou le wassa-wassa.
+description: Le cousin végétal du wagashi, vendu à la bassine dans le Centre et le Nord. Ses cubes gonflent à la friture et remplacent la viande sur le riz ou le wassa-wassa.
 aliases: [Amon soja, Soja frit]
 country: Bénin
 region: Centre et Nord
@@ -8,7 +8,7 @@ course: main
 moodTags: [crispy, spicy, vegetarian, budget]
 difficulty: 1
 prepMin: 15
-cookMin: 15
+cookMin: 18
 servings: 4
 servedWith: [wassa-wassa, atassi, dja, riz-blanc]
 ingredients:
@@ -27,6 +27,6 @@ steps:
     timerMin: 8
   - text: "Égouttez-les et essuyez-les soigneusement : humides, ils feraient gicler la friture."
   - text: Chauffez l’huile de friture à 180 °C dans une casserole remplie au tiers, sans la quitter des yeux.
-  - text: Faites frire en deux fournées, en séparant les cubes, jusqu’à ce qu’ils soient gonflés et dorés de tous côtés.
+  - text: Plongez-y la moitié des cubes, bien séparés, jusqu’à ce qu’ils soient gonflés et dorés de tous côtés. Recommencez avec les autres.
     timerMin: 5
-  - text: Égouttez-les et secouez-les tout chauds dans un saladier avec le piment en poudre.
+  - text: Égouttez-les et secouez-les tout chauds dans un saladier avec le piment en poudre. Servez sur du riz ou du wassa-wassa, avec du dja.

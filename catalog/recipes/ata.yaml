@@ -6,8 +6,8 @@ category: other
 course: snack
 moodTags: [crispy, streetFood, vegetarian, budget]
 difficulty: 2
-prepMin: 105
-cookMin: 20
+prepMin: 115
+cookMin: 30
 servings: 6
 servedWith: [igname-frite, piment-vert, aklui, dja]
 ingredients:
@@ -19,7 +19,7 @@ ingredients:
   - {quantity: 2, name: piments rouges}
   - {quantity: 1, name: tomate}
 steps:
-  - text: Mouillez largement le niébé et attendez que les peaux se plissent.
+  - text: Faites tremper le niébé, largement couvert, jusqu’à ce que les peaux se plissent.
     timerMin: 15
   - text: Frottez les grains par poignées pour les peler, en rinçant jusqu’à ce qu’il ne flotte plus aucune peau.
   - text: Faites-les tremper de nouveau, jusqu’à ce qu’ils cassent facilement sous l’ongle.

@@ -7,14 +7,14 @@ course: main
 moodTags: [hearty, comforting, streetFood, budget]
 difficulty: 1
 prepMin: 255
-cookMin: 75
+cookMin: 80
 servings: 4
 servedWith: [dja, wagashi-frit, poisson-frit, piment-noir]
 ingredients:
   - {quantity: 200, unit: g, name: niébé}
   - {quantity: 300, unit: g, name: riz}
   - {quantity: 4, name: feuilles de sorgho}
-  - {quantity: 1.5, unit: l, name: eau}
+  - {quantity: 1.3, unit: l, name: eau}
   - {quantity: 1.5, unit: tsp, name: sel}
   - {quantity: 4, name: œufs}
   - {quantity: 0.25, unit: botte, name: persil}
@@ -25,9 +25,11 @@ steps:
     timerMin: 10
   - text: Baissez le feu et laissez cuire à demi couvert, jusqu’à ce que les haricots soient tendres mais bien entiers.
     timerMin: 30
-  - text: "Retirez les feuilles. Ajoutez le riz bien rincé et le sel : le bouillon doit dépasser les grains d’un doigt, complétez au besoin."
+  - text: "Retirez les feuilles. Ajoutez le riz bien rincé et le sel : le bouillon doit dépasser les grains d’un doigt. Ôtez-en ou complétez au besoin."
   - text: Couvrez et cuisez à feu doux, sans remuer, jusqu’à ce que tout le liquide soit bu.
     timerMin: 20
-  - text: Coupez le feu et laissez la marmite fermée. Pendant ce repos, faites durcir les œufs dans une casserole.
+  - text: Pendant ce temps, faites cuire les œufs durs à gros bouillons, puis refroidissez-les, écalez-les et fendez-les pour garnir les assiettes.
     timerMin: 10
-  - text: Égrenez et servez avec les œufs coupés en deux, le persil, du dja et du wagashi frit. Mettez les restes au frais dans l’heure.
+  - text: Quand les grains sont tendres, coupez le feu et laissez reposer la marmite fermée.
+    timerMin: 10
+  - text: Égrenez, parsemez de persil et servez avec du dja et du wagashi frit. Mettez les restes au frais dans l’heure.

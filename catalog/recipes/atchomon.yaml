@@ -8,7 +8,7 @@ course: snack
 moodTags: [sweet, crispy, vegetarian]
 difficulty: 1
 prepMin: 75
-cookMin: 25
+cookMin: 35
 servings: 8
 servedWith: [bissap]
 ingredients:
@@ -30,5 +30,5 @@ steps:
   - text: Chauffez l’huile de friture à 170 °C dans une marmite remplie au tiers seulement, car elle va mousser. Ne la laissez pas seule.
   - text: "Plongez-y les dés par poignées et remuez jusqu’à ce qu’ils soient blonds : ils foncent encore une fois sortis."
     timerMin: 4
-  - text: Étalez-les sur du papier et laissez-les devenir froids et croquants avant de remplir une bouteille bien sèche.
+  - text: Étalez-les sur du papier et laissez-les refroidir et durcir avant de remplir une bouteille bien sèche.
     timerMin: 30

@@ -21,7 +21,7 @@ steps:
   - text: Dissolvez le sel dans l’eau et aspergez-en les grains peu à peu, en les soulevant du bout des doigts.
   - text: "Laissez gonfler : la semoule doit être à peine humide, jamais collante."
     timerMin: 5
-  - text: Faites bouillir le bas d’un couscoussier. Versez la semoule dans le panier sans la tasser, et toujours hors de son sachet en plastique.
+  - text: Mettez un couscoussier à chauffer. Dès que la vapeur monte, versez la semoule dans le panier sans la tasser. Ne la cuisez jamais dans son sachet en plastique.
   - text: Couvrez et laissez la vapeur traverser, jusqu’à ce que les grains soient souples et brûlants.
     timerMin: 8
   - text: Reversez dans le saladier, arrosez avec l’huile et aérez à la fourchette. Servez chaud ou tiède.

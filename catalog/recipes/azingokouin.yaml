@@ -22,13 +22,14 @@ ingredients:
   - {quantity: 8, unit: cl, name: huile d’arachide}
   - {quantity: 100, unit: g, name: gari}
 steps:
-  - text: La veille, triez le voandzou, jetez les graines moisies et laissez-le tremper toute la nuit.
+  - text: La veille, triez le voandzou, jetez les graines moisies et laissez-le tremper toute la nuit, largement couvert.
   - text: Égouttez-le, mettez-le dans une marmite avec l’eau et le bicarbonate, et faites bouillir vivement au moins 10 minutes.
     timerMin: 10
   - text: Couvrez et laissez cuire à petits bouillons, en gardant les pois immergés, jusqu’à ce qu’ils soient fondants à cœur. Les vieilles graines demandent davantage.
     timerMin: 100
-  - text: Ajoutez les trois quarts du sel et laissez le jus réduire à découvert, à feu doux, pendant que vous préparez la friture.
-  - text: Hachez l’oignon, les tomates et le piment rouge.
-  - text: Faites-les frire dans l’huile d’arachide avec le reste du sel, jusqu’à ce que le gras remonte, bien rouge.
+  - text: Ajoutez les trois quarts du sel et laissez le jus réduire de moitié, à découvert et à feu doux.
+    timerMin: 15
+  - text: Pendant ce temps, hachez l’oignon, les tomates et le piment rouge.
+  - text: Faites frire ce hachis dans l’huile d’arachide avec le reste du sel, jusqu’à ce que le gras remonte, bien rouge.
     timerMin: 15
   - text: Servez les pois à l’écumoire, avec une louche de friture dessus et le gari à côté.

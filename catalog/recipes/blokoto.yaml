@@ -25,7 +25,7 @@ ingredients:
   - {quantity: 2, unit: tsp, name: sel}
 steps:
   - text: Demandez au boucher de nettoyer et de scier le pied de bœuf en tronçons. Grattez la peau et rincez pour ôter les éclats d’os.
-  - text: Ébouillantez les morceaux, puis jetez ce premier bouillon et lavez la marmite.
+  - text: Faites blanchir les morceaux à gros bouillons, largement couverts, puis jetez ce premier bouillon et lavez la marmite.
     timerMin: 10
   - text: Écrasez l’ail et le gingembre. Mettez-les dans la marmite avec la viande, l’eau, le laurier et la moitié du sel.
   - text: Couvrez et laissez mijoter jusqu’à ce que la peau soit translucide et quitte l’os. Vérifiez de temps en temps que les morceaux baignent toujours.

@@ -30,7 +30,7 @@ steps:
   - text: Faites tremper le pain de mie dans le lait et chauffez le four à 180 °C.
   - text: Hachez les oignons et l’ail et faites-les fondre dans l’huile, dans une sauteuse.
     timerMin: 6
-  - text: Saupoudrez du curry et de la moitié du curcuma, et remuez jusqu’à ce que le parfum monte.
+  - text: Ajoutez le curry et la moitié du curcuma, et remuez jusqu’à ce que le parfum monte.
     timerMin: 1
   - text: Ajoutez le bœuf haché et émiettez-le à la cuillère jusqu’à ce qu’il ne soit plus rosé.
     timerMin: 8

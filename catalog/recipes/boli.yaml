@@ -17,10 +17,11 @@ ingredients:
   - {quantity: 0.25, unit: tsp, name: sel}
 steps:
   - text: Allumez le charbon dehors et attendez des braises douces, grises de cendre. À défaut, préchauffez le gril du four.
-  - text: Choisissez des bananes plantains jaunes, tachées de noir mais encore fermes. Coupez les bouts, fendez la peau et retirez-la.
+    timerMin: 20
+  - text: Pendant ce temps, pelez les bananes plantains, choisies jaunes, tachées de noir mais encore fermes.
   - text: Frottez les fruits entiers avec le sel et posez-les sur la grille, à une main au-dessus des braises.
   - text: Tournez-les souvent d’un quart de tour, jusqu’à ce qu’ils soient dorés et rayés de brun.
     timerMin: 15
   - text: "Poussez-les sur le bord de la grille et laissez-les finir de cuire : un couteau doit entrer sans résistance."
     timerMin: 5
-  - text: Grattez les parties trop noires, fendez-les en long et servez chaud avec les arachides grillées.
+  - text: Grattez ce qui a trop noirci, fendez les fruits en long et servez chaud avec les arachides grillées.

@@ -21,7 +21,7 @@ ingredients:
   - {quantity: 3, name: piments rouges}
   - {quantity: 1, name: piment vert}
   - {quantity: 12, unit: cl, name: huile d’arachide}
-  - {quantity: 1.6, unit: l, name: eau}
+  - {quantity: 1.5, unit: l, name: eau}
   - {quantity: 2, unit: tsp, name: sel}
 steps:
   - text: Pilez l’ail avec le poivre, la moitié des oignons et presque tout le sel.
@@ -31,10 +31,11 @@ steps:
     timerMin: 50
   - text: Sortez les morceaux et épongez-les. Faites-les frire dans l’huile d’arachide jusqu’à ce que la peau croustille, puis gardez-les au chaud.
     timerMin: 10
-  - text: Ajoutez au bouillon la poudre de crevettes et un filet du gras de friture. Prélevez-en une louche pour la fin.
+  - text: Ajoutez au bouillon la poudre de crevettes et un filet du gras de friture. Ramenez à ébullition et prélevez une louche de ce jus pour la fin.
   - text: Délayez le tiers de la farine de maïs dans le reste de l’eau, froide, et versez dans le bouillon. Remuez jusqu’à ce que la bouillie fasse de grosses bulles.
     timerMin: 5
-  - text: Incorporez le reste de la farine de maïs, puis la louche réservée. Travaillez à feu doux jusqu’à ce que la pâte soit lisse, ferme et sans goût de cru.
+  - text: Incorporez le reste de la farine de maïs en pluie, puis la louche réservée.
+  - text: Travaillez à feu doux jusqu’à ce que la pâte soit lisse, ferme et sans goût de cru.
     timerMin: 12
   - text: Écrasez les piments rouges avec le reste du sel. À part, hachez le reste des oignons avec le piment vert.
   - text: Moulez la pâte dans un bol humide et retournez-la sur le plat. Entourez-la de la volaille frite et des deux condiments.

@@ -21,7 +21,7 @@ steps:
   - text: Écrasez la citronnelle et le gingembre pelé du plat d’un couteau.
   - text: Faites-les bouillir à couvert dans les trois quarts de l’eau, jusqu’à ce que la cuisine embaume.
     timerMin: 8
-  - text: Pendant ce temps, délayez la farine de mil fermentée, achetée sèche et saine, dans le reste de l’eau froide. Passez au tamis fin.
+  - text: Pendant ce temps, vérifiez que la farine de mil fermentée est sèche et sans moisissure. Délayez-la dans le reste de l’eau, froide, et passez au tamis fin.
   - text: Retirez les aromates de la marmite et versez-y le mélange en fouettant.
   - text: Laissez frémir en remuant, jusqu’à ce que la bouillie soit veloutée et n’ait plus goût de cru. Elle doit rester assez fluide pour se boire.
     timerMin: 8

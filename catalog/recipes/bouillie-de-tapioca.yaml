@@ -1,5 +1,5 @@
 name: Bouillie de tapioca
-description: Des grains de manioc devenus transparents, un ruban de lait et quelques arachides. C’est la bouillie préférée des enfants, le matin comme au goûter.
+description: Des grains de manioc devenus transparents, un ruban de lait et quelques arachides. Une bouillie toute douce, pour le matin comme pour le goûter.
 aliases: [Lɛwayí, Tapioca zogbon]
 country: Bénin
 region: Sud

@@ -8,7 +8,7 @@ course: snack
 moodTags: [crispy, streetFood]
 difficulty: 2
 prepMin: 10
-cookMin: 20
+cookMin: 25
 servings: 4
 servedWith: [harira]
 ingredients:

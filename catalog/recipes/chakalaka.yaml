@@ -26,15 +26,15 @@ ingredients:
   - {quantity: 4, unit: cl, name: huile}
   - {quantity: 0.75, unit: tsp, name: sel}
 steps:
-  - text: Râpez gros les carottes. Coupez le poivron vert et le poivron jaune en dés.
+  - text: Râpez grossièrement les carottes. Coupez le poivron vert et le poivron jaune en dés.
   - text: Hachez l’oignon et faites-le revenir dans l’huile jusqu’à ce qu’il soit translucide.
     timerMin: 4
   - text: Ajoutez l’ail, le gingembre et les piments verts hachés, puis le curry. Remuez sans laisser brunir.
     timerMin: 1
-  - text: Versez les légumes préparés et faites-les sauter jusqu’à ce qu’ils commencent à s’assouplir.
+  - text: Versez les légumes râpés et en dés et faites-les sauter jusqu’à ce qu’ils commencent à s’assouplir.
     timerMin: 6
   - text: Ajoutez les tomates concassées, le thym et le sel. Laissez réduire jusqu’à ce qu’il n’y ait plus de jus clair.
     timerMin: 8
-  - text: Incorporez les haricots blancs à la tomate avec leur sauce et réchauffez à feu doux, en remuant sans les écraser.
+  - text: Incorporez les haricots blancs à la tomate, en conserve, avec leur sauce et réchauffez à feu doux, en remuant sans les écraser.
     timerMin: 5
   - text: Servez chaud avec une pâte de maïs, ou froid à côté de grillades.

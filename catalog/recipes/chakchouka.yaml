@@ -24,12 +24,12 @@ ingredients:
   - {quantity: 1, unit: tsp, name: sel}
   - {quantity: 250, unit: g, name: pain}
 steps:
-  - text: Émincez l’oignon. Épépinez les poivrons verts et coupez-les en dés, puis concassez les tomates.
-  - text: Chauffez l’huile d’olive dans une grande poêle et faites-y fondre l’oignon et les poivrons verts.
+  - text: Émincez l’oignon. Épépinez les poivrons verts et coupez-les en dés.
+  - text: Chauffez l’huile d’olive dans une grande poêle et faites-y revenir ces légumes, jusqu’à ce qu’ils soient souples.
     timerMin: 7
   - text: Ajoutez l’ail écrasé, la harissa, le cumin et le paprika, et remuez pour réveiller les épices.
     timerMin: 1
-  - text: Versez la pulpe concassée et le sel. Laissez compoter à découvert jusqu’à ce que la cuillère laisse un sillon.
+  - text: Ajoutez les tomates concassées et le sel. Laissez compoter à découvert jusqu’à ce que la cuillère laisse un sillon.
     timerMin: 14
   - text: Creusez des nids dans la sauce et cassez-y les œufs, un par un.
   - text: Couvrez et cuisez à feu doux jusqu’à ce que les blancs soient opaques et les jaunes pris.

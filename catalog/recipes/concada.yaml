@@ -19,7 +19,7 @@ ingredients:
   - {quantity: 1, unit: cl, name: huile}
 steps:
   - text: Frottez les arachides grillées, non salées, pour ôter leur peau, et écartez les graines abîmées.
-  - text: Graissez avec l’huile une feuille de papier cuisson posée sur une planche, un rouleau et un grand couteau.
+  - text: Posez une feuille de papier cuisson sur une planche. Graissez-la avec l’huile, ainsi qu’un rouleau et un grand couteau.
   - text: Mettez le sucre, l’eau et le jus du citron vert dans une casserole épaisse. Cuisez à feu moyen, sans remuer, jusqu’à une couleur d’ambre.
     timerMin: 10
   - text: "Hors du feu, versez les graines et enrobez-les vite à la spatule. Ne touchez pas et ne goûtez pas : le caramel brûle gravement."

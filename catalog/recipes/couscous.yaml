@@ -8,7 +8,7 @@ course: main
 moodTags: [hearty, comforting, mild]
 difficulty: 3
 prepMin: 520
-cookMin: 135
+cookMin: 145
 servings: 6
 servedWith: []
 ingredients:
@@ -36,13 +36,16 @@ steps:
     timerMin: 10
   - text: Ajoutez les tomates râpées, la coriandre ficelée, les pois égouttés et les trois quarts de l’eau. Faites bouillir fort au moins 10 minutes.
     timerMin: 10
-  - text: Ajoutez la moitié du sel, couvrez et laissez mijoter. Pendant ce temps, fendez en long carottes et courgettes, et taillez navets, courge et chou blanc en quartiers.
+  - text: Ajoutez la moitié du sel, couvrez et laissez mijoter, jusqu’à ce que la viande commence à s’attendrir.
     timerMin: 35
-  - text: Roulez la semoule de couscous avec le reste de l’huile d’olive et un tiers de l’eau restante. Cuisez-la dans le panier, à découvert, sur le bouillon.
+  - text: Roulez la semoule de couscous avec le reste de l’huile d’olive et un tiers de l’eau restante, jusqu’à ce que les grains se détachent.
+  - text: Cuisez-la dans le panier, à découvert, sur le bouillon. Lancez le minuteur quand la vapeur la traverse.
     timerMin: 20
   - text: Renversez-la dans un grand plat, défaites les mottes à la cuillère et aspergez-la de la moitié de l’eau restante, avec le reste du sel.
-  - text: Plongez carottes, navets et chou blanc dans le bouillon. Remettez la graine au-dessus pour une deuxième vapeur.
+  - text: Plongez dans le bouillon les carottes fendues en long, avec les navets et le chou blanc en quartiers.
+  - text: Remettez la graine au-dessus pour une deuxième vapeur, jusqu’à ce qu’elle soit bien gonflée.
     timerMin: 20
-  - text: "Égrenez-la de nouveau avec le reste de l’eau. Ajoutez courgettes et courge au bouillon, puis donnez la dernière vapeur : tout doit être fondant."
+  - text: Renversez-la de nouveau et égrenez-la avec le reste de l’eau.
+  - text: "Ajoutez au bouillon les courgettes fendues et la courge en quartiers, puis donnez la dernière vapeur : tout doit être fondant."
     timerMin: 20
   - text: Mêlez le beurre à la graine et dressez-la en dôme, la viande et les pois au centre, les légumes en rayons. Arrosez de bouillon et servez le reste en bol.

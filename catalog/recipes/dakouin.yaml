@@ -8,7 +8,7 @@ course: main
 moodTags: [spicy, hearty, comforting]
 difficulty: 2
 prepMin: 12
-cookMin: 28
+cookMin: 32
 servings: 4
 servedWith: [piment-vert, moyo]
 ingredients:
@@ -25,7 +25,7 @@ ingredients:
 steps:
   - text: Prenez de petits tilapias écaillés et vidés. Entaillez-les et frottez-les avec la moitié du sel.
   - text: Écrasez les tomates avec l’oignon, l’ail et le gingembre pelé.
-  - text: Versez dans une large marmite avec l’eau, l’huile rouge, les piments verts entiers et le reste du sel. Faites bouillir jusqu’à perdre l’odeur de cru.
+  - text: Versez dans une large marmite avec l’eau, l’huile rouge, les piments verts entiers et le reste du sel. Faites bouillir jusqu’à ce que l’odeur de cru disparaisse.
     timerMin: 10
   - text: Glissez-y les poissons, couvrez et laissez frémir sans remuer, jusqu’à ce que la chair soit opaque et se détache de l’arête.
     timerMin: 10

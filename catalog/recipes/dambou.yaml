@@ -5,7 +5,7 @@ country: Niger
 region: Afrique de l’Ouest
 category: everyday
 course: main
-moodTags: [vegetarian, light, budget]
+moodTags: [vegetarian, spicy, budget]
 difficulty: 2
 prepMin: 25
 cookMin: 55
@@ -25,9 +25,9 @@ steps:
   - text: Humectez la semoule de riz avec la moitié de l’eau, frottez-la entre vos paumes et laissez-la gonfler.
     timerMin: 10
   - text: Détachez les feuilles de moringa de leurs tiges, même les plus fines, et lavez-les.
-  - text: Versez les grains dans le panier d’un couscoussier en ébullition, tapissé d’un linge fin, et cuisez-les à couvert.
+  - text: Tapissez d’un linge fin le panier d’un couscoussier. Dès que la vapeur monte, versez-y les grains et cuisez-les à couvert.
     timerMin: 20
-  - text: Pendant ce temps, faites bouillir la verdure dans une casserole jusqu’à ce qu’elle soit tendre, puis égouttez-la et pressez-la.
+  - text: Pendant ce temps, faites blanchir les feuilles à gros bouillons jusqu’à ce qu’elles soient tendres, puis égouttez-les et pressez-les.
     timerMin: 12
   - text: Renversez la semoule dans un saladier, brisez les mottes et incorporez le reste de l’eau, le sel et la verdure.
   - text: Remettez à la vapeur jusqu’à ce que les grains ne croquent plus sous la dent.

@@ -7,7 +7,7 @@ course: snack
 moodTags: [fresh, creamy, sweet, vegetarian]
 difficulty: 1
 prepMin: 65
-cookMin: 12
+cookMin: 15
 servings: 4
 servedWith: []
 ingredients:

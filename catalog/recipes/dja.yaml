@@ -7,7 +7,7 @@ course: condiment
 moodTags: [spicy, smoky, budget]
 difficulty: 1
 prepMin: 15
-cookMin: 60
+cookMin: 65
 servings: 6
 servedWith: [atassi, abobo, ablo, igname-frite, riz-blanc]
 ingredients:
@@ -20,11 +20,10 @@ ingredients:
   - {quantity: 15, unit: cl, name: huile d’arachide}
   - {quantity: 1, unit: tsp, name: sel}
 steps:
-  - text: Choisissez des tomates très mûres. Mixez-les avec l’ail, le gingembre et le piment rouge, sans ajouter de liquide.
+  - text: Choisissez des tomates très mûres. Mixez-les avec l’ail, le gingembre et les piments rouges, sans ajouter de liquide.
   - text: Faites bouillir cette purée à découvert dans une marmite large, en remuant de temps en temps, jusqu’à ce que la cuillère y laisse un sillon sec.
     timerMin: 35
-  - text: Hachez finement les oignons.
-  - text: Chauffez l’huile d’arachide dans une sauteuse et faites-les blondir à feu moyen.
+  - text: Chauffez l’huile d’arachide dans une sauteuse et faites-y blondir les oignons finement hachés, à feu moyen.
     timerMin: 5
   - text: Ajoutez la purée réduite, cuillerée par cuillerée, car elle crépite. Faites-la frire en remuant, jusqu’à ce qu’elle soit rouge sombre.
     timerMin: 15

@@ -26,7 +26,7 @@ ingredients:
 steps:
   - text: Ôtez la peau des pilons de poulet, entaillez-les et frottez-les avec le jus du citron et la moitié du sel. Gardez-les au réfrigérateur.
   - text: Hachez les oignons rouges très finement, presque en purée.
-  - text: Cuisez-les à sec dans une cocotte, à feu doux, en remuant souvent, jusqu’à ce qu’ils soient bruns et réduits des deux tiers.
+  - text: Cuisez ce hachis à sec dans une cocotte, à feu doux, en remuant souvent, jusqu’à ce qu’il soit brun et réduit des deux tiers.
     timerMin: 40
   - text: Ajoutez le niter kibbeh, l’ail et le gingembre râpés, et laissez confire.
     timerMin: 8
@@ -34,7 +34,7 @@ steps:
     timerMin: 15
   - text: Roulez-y la viande, ajoutez le reste de l’eau et du sel. Couvrez et laissez mijoter jusqu’à ce qu’elle quitte l’os (74 °C à cœur).
     timerMin: 40
-  - text: Pendant ce temps, faites durcir les œufs dans une casserole en ébullition, puis refroidissez-les et écalez-les.
+  - text: Pendant ce temps, faites cuire les œufs durs à gros bouillons, puis refroidissez-les et écalez-les.
     timerMin: 10
   - text: Incisez-les légèrement et glissez-les dans la sauce avec la cardamome moulue. Cuisez à découvert jusqu’à ce que le beurre remonte.
     timerMin: 10

@@ -22,7 +22,7 @@ ingredients:
   - {quantity: 4, unit: cl, name: huile}
   - {quantity: 0.5, unit: tsp, name: poivre}
   - {quantity: 150, unit: g, name: gari}
-  - {quantity: 1.5, unit: l, name: eau}
+  - {quantity: 2, unit: l, name: eau}
   - {quantity: 2, unit: tsp, name: sel}
 steps:
   - text: La veille, mettez les haricots rouges secs à tremper au frais, largement couverts, pour une dizaine d’heures.
@@ -32,7 +32,7 @@ steps:
     timerMin: 10
   - text: Ajoutez les oignons et l’ail hachés, puis les tomates en dés. Laissez compoter en grattant le fond.
     timerMin: 10
-  - text: Versez les haricots et leur jus dans la cocotte, avec le laurier et le poivre. Mouillez à hauteur s’il le faut.
+  - text: Versez les haricots dans la cocotte avec le laurier, le poivre et assez de leur jus pour tout couvrir.
   - text: Couvrez et laissez mijoter en remuant parfois, jusqu’à ce que les viandes soient tendres et les grains fondants à cœur.
     timerMin: 100
   - text: Écrasez une louche de grains et remettez-la dans la cocotte avec le sel. Laissez épaissir à découvert, jusqu’à ce que le jus soit crémeux.

@@ -8,7 +8,7 @@ course: main
 moodTags: [streetFood, crispy, spicy, budget]
 difficulty: 1
 prepMin: 15
-cookMin: 20
+cookMin: 25
 servings: 4
 servedWith: [aloko]
 ingredients:
@@ -21,15 +21,15 @@ ingredients:
   - {quantity: 1, name: cube de bouillon}
   - {quantity: 50, unit: cl, name: huile de friture}
   - {quantity: 6, unit: cl, name: eau}
-  - {quantity: 1.5, unit: tsp, name: sel}
+  - {quantity: 1, unit: tsp, name: sel}
 steps:
   - text: Coupez le thon frais en gros pavés de 3 cm d’épaisseur, frottez-les avec le sel et gardez-les au frais.
-  - text: Taillez les tomates et l’oignon en petits dés. Émincez les piments verts, avec des gants.
+  - text: Taillez les tomates et l’oignon en petits dés. Avec des gants, émincez les piments verts, sauf un que vous garderez entier pour l’assiette.
   - text: Émiettez l’attiéké, aspergez-le avec l’eau et réchauffez-le à la vapeur jusqu’à ce qu’il soit souple.
     timerMin: 8
   - text: Pendant ce temps, chauffez l’huile de friture à 175 °C dans une casserole remplie au tiers au plus, sans la quitter des yeux.
   - text: Épongez les pavés, roulez-les dans la farine de blé et tapotez pour ôter l’excédent.
-  - text: Faites-les frire en les retournant une fois, jusqu’à ce que la croûte soit brune et la chair opaque à cœur. Égouttez.
+  - text: Faites-les frire en deux fournées, en les retournant une fois, jusqu’à ce que la croûte soit brune et la chair opaque à cœur. Égouttez.
     timerMin: 8
   - text: Répartissez la semoule dans les assiettes, émiettez dessus le cube de bouillon et arrosez d’un filet du bain de friture tiédi.
   - text: Posez le poisson dessus et les crudités à côté. Chacun mélange du bout des doigts.

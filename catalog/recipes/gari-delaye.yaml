@@ -18,7 +18,7 @@ ingredients:
   - {quantity: 12, name: glaçons}
   - {quantity: 100, unit: g, name: arachides grillées}
 steps:
-  - text: "Répartissez le gari dans des bols. Prenez-le fin et bien sec, et ne les remplissez qu’au quart : il triple de volume."
+  - text: "Répartissez le gari, fin et bien sec, dans des bols remplis au quart seulement : il triple de volume."
   - text: Versez la moitié de l’eau, potable et fraîche, remuez et retirez à la cuillère les fibres qui flottent.
   - text: Ajoutez le sucre, le lait concentré et le reste de l’eau, puis mélangez.
   - text: Jetez-y les glaçons et les arachides grillées.

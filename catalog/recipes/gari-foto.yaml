@@ -7,8 +7,8 @@ category: everyday
 course: main
 moodTags: [budget, comforting, vegetarian]
 difficulty: 1
-prepMin: 8
-cookMin: 12
+prepMin: 10
+cookMin: 14
 servings: 4
 servedWith: [poisson-frit, aloko, abobo]
 ingredients:
@@ -23,11 +23,12 @@ ingredients:
   - {quantity: 1, unit: tsp, name: sel}
 steps:
   - text: Aspergez le gari avec l’eau, petit à petit, en le frottant entre vos doigts. Il doit être humide sans coller ; laissez-le gonfler.
-  - text: Hachez l’oignon et le piment rouge. Coupez les tomates en dés, sauf quelques rondelles pour l’assiette.
+    timerMin: 5
+  - text: Pendant ce temps, hachez l’oignon et le piment rouge. Coupez les tomates en dés, sauf quelques rondelles pour l’assiette.
   - text: Chauffez l’huile dans une grande poêle et faites revenir ces légumes à feu vif avec le concentré de tomate, jusqu’à ce que le jus soit évaporé.
     timerMin: 7
   - text: Battez les œufs avec le sel. Poussez la sauce sur un côté, versez-les et brouillez-les en gros morceaux, jusqu’à ce qu’ils soient bien pris.
     timerMin: 3
-  - text: Baissez le feu, ajoutez la semoule et soulevez à la fourchette, sans écraser, jusqu’à ce que tout soit orangé et chaud.
+  - text: Baissez le feu, ajoutez la semoule gonflée et soulevez à la fourchette, sans écraser, jusqu’à ce que tout soit orangé et chaud.
     timerMin: 2
   - text: Servez aussitôt, avec les rondelles réservées.

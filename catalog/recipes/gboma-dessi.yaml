@@ -28,11 +28,12 @@ steps:
   - text: Plongez les lanières dans la marmite et laissez bouillir à découvert, jusqu’à ce qu’une nervure s’écrase entre les doigts.
     timerMin: 6
   - text: Égouttez les feuilles, rafraîchissez-les et pressez-les fort entre vos mains, sinon elles noieront la sauce.
-  - text: Écrasez les tomates avec l’oignon, l’ail et le piment rouge, à la meule ou au mixeur.
+  - text: Écrasez les tomates avec l’oignon, l’ail et les piments rouges, à la meule ou au mixeur.
   - text: Brossez les crabes, ôtez la carapace et les branchies, puis fendez-les. Coupez le poisson fumé en gros morceaux, sans les arêtes.
   - text: Chauffez l’huile rouge sans la faire fumer. Versez la purée, ajoutez le sel et laissez épaissir à feu vif en remuant.
     timerMin: 5
-  - text: Ajoutez les crabes et la poudre de crevettes. Couvrez et cuisez à feu moyen, jusqu’à ce que les pinces soient rouges et la chair opaque.
+  - text: Ajoutez les crustacés et la poudre de crevettes. Couvrez et cuisez à feu moyen, jusqu’à ce que les pinces soient rouges et la chair opaque.
     timerMin: 10
-  - text: Émiettez les feuilles dans la sauce, mélangez et posez le poisson fumé dessus. Laissez mijoter à découvert jusqu’à ce que l’huile perle sur les bords, puis servez.
+  - text: Démêlez les feuilles dans la sauce, mélangez et posez les morceaux de poisson dessus.
+  - text: Laissez mijoter à découvert jusqu’à ce que l’huile perle sur les bords, puis servez.
     timerMin: 5

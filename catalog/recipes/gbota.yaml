@@ -8,7 +8,7 @@ course: main
 moodTags: [spicy, hearty, streetFood]
 difficulty: 3
 prepMin: 30
-cookMin: 145
+cookMin: 155
 servings: 4
 servedWith: [akassa, piron]
 ingredients:
@@ -26,8 +26,8 @@ ingredients:
   - {quantity: 1.5, unit: tsp, name: sel}
 steps:
   - text: Achetez la tête de mouton déjà flambée, sans la cervelle et coupée en morceaux. Grattez la peau au couteau jusqu’au dernier poil.
-  - text: Frottez les morceaux avec le citron, puis rincez-les en retirant les dents et les esquilles.
-  - text: Faites-les blanchir à gros bouillons, égouttez-les et rincez l’écume.
+  - text: Frottez les morceaux avec le jus du citron, puis rincez-les en retirant les dents et les esquilles.
+  - text: Faites-les blanchir à gros bouillons, largement couverts, puis égouttez-les et rincez-les de leur écume.
     timerMin: 10
   - text: Pilez l’ail avec le gingembre, le poivre et le sel. Faites revenir la viande dans l’huile avec cette pâte, jusqu’à ce qu’elle embaume.
     timerMin: 5

@@ -26,7 +26,7 @@ steps:
   - text: Pilez l’ail avec le gingembre, le poivre et presque tout le sel, puis liez avec l’huile.
   - text: Faites pénétrer cette pâte dans les entailles. Couvrez et laissez mariner au réfrigérateur.
     timerMin: 120
-  - text: Avant la fin de la marinade, allumez un feu de bois ou de charbon, dehors. Poussez les braises d’un seul côté.
+  - text: Une demi-heure avant la fin de la marinade, allumez un feu de bois ou de charbon, dehors. Quand les braises sont grises, poussez-les d’un seul côté.
   - text: Posez la viande du côté doux et laissez-la cuire lentement, en la retournant, jusqu’à ce que le gras devienne translucide.
     timerMin: 35
   - text: Passez-la sur les braises vives pour la faire croustiller, en l’écartant si le gras s’enflamme. Elle doit atteindre au moins 63 °C à cœur.
@@ -34,4 +34,4 @@ steps:
   - text: Laissez-la reposer sur une planche propre.
     timerMin: 4
   - text: Écrasez les piments rouges avec le reste du sel et émincez les oignons rouges.
-  - text: Débitez la viande en bouchées et parsemez-la des lamelles. Servez avec la purée rouge, le piment en poudre et du piment vert écrasé, en trois petits tas.
+  - text: Débitez la viande en bouchées et parsemez-la des lamelles. Servez avec la purée rouge, le piment en poudre et de la sauce au piment vert, en trois petits tas.

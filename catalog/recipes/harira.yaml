@@ -8,7 +8,7 @@ course: main
 moodTags: [comforting, mild, budget]
 difficulty: 2
 prepMin: 505
-cookMin: 105
+cookMin: 115
 servings: 6
 servedWith: [brik]
 ingredients:
@@ -35,11 +35,11 @@ steps:
   - text: Hachez finement l’oignon, le céleri avec ses feuilles, le persil et la moitié de la coriandre. Mixez les tomates.
   - text: Coupez le bœuf en petits dés. Faites-le revenir dans l’huile d’olive avec le hachis, le gingembre moulu, le curcuma et le poivre.
     timerMin: 6
-  - text: Réservez un bol de l’eau et versez le reste dans la marmite avec les pois égouttés. Faites bouillir fort au moins 10 minutes, en écumant.
+  - text: Ajoutez les pois égouttés et presque toute l’eau, dont vous gardez un bol pour la liaison. Faites bouillir fort au moins 10 minutes, en écumant.
     timerMin: 10
   - text: Ajoutez les lentilles rincées et la pulpe mixée. Couvrez et laissez mijoter jusqu’à ce que les pois s’écrasent entre deux doigts.
-    timerMin: 60
-  - text: Incorporez le concentré de tomate et le sel. À part, fouettez la farine de blé dans l’eau réservée, froide, jusqu’à ce qu’il n’y ait plus de grumeaux.
+    timerMin: 75
+  - text: Incorporez le concentré de tomate et le sel. À part, fouettez la farine de blé dans le reste de l’eau, froide, jusqu’à ce qu’il n’y ait plus de grumeaux.
   - text: Versez cette liaison en filet dans la soupe, sans cesser de tourner.
   - text: Laissez frémir en remuant souvent, jusqu’à ce que la mousse disparaisse et que la soupe soit veloutée.
     timerMin: 12

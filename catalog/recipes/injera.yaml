@@ -19,10 +19,12 @@ ingredients:
 steps:
   - text: La veille, dans un grand saladier propre, mélangez la farine de teff, le levain actif et les deux tiers de l’eau, potable et à peine tiède.
   - text: Couvrez sans fermer hermétiquement et laissez fermenter environ 18 heures à température ambiante.
-  - text: La pâte doit buller et sentir le yaourt aigre. Jetez-la si elle est moisie, colorée, sent le pourri ou n’est pas acide.
+  - text: La pâte doit buller et sentir le yaourt aigre. Jetez-la si elle est moisie ou tachée, si elle sent le pourri ou n’est pas acide.
   - text: Faites bouillir la moitié de l’eau restante, fouettez-y une louche de pâte et remuez jusqu’à obtenir une bouillie épaisse.
     timerMin: 3
-  - text: "Détendez cette bouillie avec le reste de l’eau, froide. Une fois tiède, incorporez-la à la pâte avec le sel : le tout doit couler comme une pâte à crêpes."
+  - text: "Détendez cette bouillie avec le reste de l’eau, froide, et laissez-la tiédir : trop chaude, elle arrêterait la fermentation."
+    timerMin: 10
+  - text: "Incorporez-la à la pâte avec le sel : le tout doit couler comme une pâte à crêpes."
   - text: Couvrez et laissez reprendre jusqu’à ce que la surface mousse.
     timerMin: 120
   - text: Chauffez une grande poêle antiadhésive à feu moyen-vif. Versez une louche de pâte en spirale, du bord vers le centre, sans l’étaler.

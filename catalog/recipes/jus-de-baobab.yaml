@@ -24,6 +24,6 @@ steps:
   - text: "Fouettez longuement pour la décoller des graines, jusqu’à ce qu’elles soient nues et brunes. N’utilisez pas de mixeur : elles sont très dures."
   - text: Passez au tamis fin en appuyant avec une louche.
   - text: "Ajoutez le sucre, le lait concentré et la muscade, et mélangez : le jus doit napper le verre."
-  - text: Laissez-le devenir bien froid au réfrigérateur, où il se garde deux jours.
+  - text: Faites-le bien refroidir au réfrigérateur, où il se garde deux jours.
     timerMin: 120
   - text: Remuez juste avant de servir, car la pulpe se dépose.

@@ -16,7 +16,8 @@ ingredients:
   - {quantity: 5, name: tomates}
   - {quantity: 3, name: oignons}
   - {quantity: 1, name: aubergine}
-  - {quantity: 2, name: piments verts}
+  - {quantity: 1, name: piment vert}
+  - {quantity: 1, name: piment jaune}
   - {quantity: 25, unit: g, name: gingembre}
   - {quantity: 3, unit: gousse, name: ail}
   - {quantity: 2, unit: feuille, name: laurier}
@@ -27,10 +28,10 @@ steps:
   - text: Coupez le poulet en morceaux, sans le rincer, et frottez-le avec l’ail et le gingembre pilés et le sel.
   - text: Émincez les oignons. Coupez les tomates et l’aubergine en dés, en gardant tout leur jus.
   - text: Tapissez une cocotte épaisse avec la moitié des légumes, posez la viande dessus et recouvrez avec le reste.
-  - text: Ajoutez le thym, le laurier et les piments verts entiers. Ne versez aucun liquide.
+  - text: Ajoutez le thym, le laurier, puis le piment vert et le piment jaune, entiers. Ne versez aucun liquide.
   - text: Rincez la feuille de bananier, tendez-la sur la cocotte et coincez-la sous le couvercle. Coupez ce qui dépasse, pour l’éloigner de la flamme.
   - text: Chauffez à feu moyen jusqu’à entendre le jus bouillonner.
     timerMin: 10
   - text: Passez à feu doux. Toutes les 5 à 10 minutes, secouez la cocotte avec des maniques en maintenant le couvercle, sans l’ouvrir.
     timerMin: 45
-  - text: Ouvrez en vous écartant de la vapeur. La chair doit baigner dans un jus rouge et se détacher de l’os (74 °C à cœur). Servez aussitôt.
+  - text: Ouvrez en vous écartant de la vapeur. La chair doit baigner dans un jus rouge et se détacher de l’os (74 °C à cœur). Servez aussitôt, avec de l’attiéké.

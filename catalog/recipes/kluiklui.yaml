@@ -8,7 +8,7 @@ course: snack
 moodTags: [crispy, spicy, streetFood, vegetarian]
 difficulty: 3
 prepMin: 75
-cookMin: 25
+cookMin: 30
 servings: 8
 servedWith: [gari-delaye, bouillie-de-mil]
 ingredients:

@@ -26,6 +26,6 @@ steps:
   - text: Hors du feu, ajoutez la moitié crue et travaillez à la spatule jusqu’à ne plus les distinguer. Laissez tiédir.
     timerMin: 10
   - text: Formez des boules grosses comme une orange et habillez-les de feuilles qui se chevauchent. Tordez les pointes et enfoncez-les sur le côté.
-  - text: Cuisez-les à la vapeur, bien couvertes, en remplissant le bas de la marmite dès qu’il baisse. Elles doivent être fermes et sans trace de cru au centre.
+  - text: Cuisez-les à la vapeur, bien couvertes, sans jamais laisser la marmite à sec. Elles doivent être fermes et sans trace de cru au centre.
     timerMin: 90
   - text: Ouvrez les boules encore chaudes et servez avec l’oignon rouge en rondelles, du poisson frit, du moyo et du piment noir.

@@ -25,7 +25,7 @@ ingredients:
   - {quantity: 80, unit: cl, name: eau}
   - {quantity: 1, unit: tsp, name: sel}
 steps:
-  - text: Gardez le sang de porc au réfrigérateur jusqu’au dernier moment, et utilisez-le le jour de l’achat.
+  - text: Gardez le sang au réfrigérateur jusqu’au dernier moment, et utilisez-le le jour de l’achat.
   - text: Coupez le porc en cubes, de préférence dans l’échine. Faites-le rissoler dans l’huile jusqu’à ce qu’il soit bien doré.
     timerMin: 8
   - text: Écrasez les oignons avec l’ail, le gingembre et le tiers des piments verts. Faites revenir cette pâte avec la viande.
@@ -34,6 +34,6 @@ steps:
     timerMin: 45
   - text: Passez le sang de porc au tamis et fouettez-le avec la farine de maïs. Détendez avec une louche de bouillon tiédi.
   - text: Baissez le feu et versez ce mélange en filet dans la marmite, en tournant sans arrêt pour qu’il ne caille pas.
-  - text: Ajoutez le reste des piments verts, entiers. Ramenez à ébullition et laissez bouillir doucement en raclant le fond. Ne goûtez pas avant la fin.
+  - text: Ajoutez le reste des piments verts, entiers. Ramenez à ébullition et laissez bouillir doucement en raclant le fond. Ne goûtez pas tant que le sang n’est pas cuit.
     timerMin: 20
   - text: Vérifiez que la sauce est épaisse et brun chocolat, sans aucun reflet rouge, puis servez bien chaud.
