@@ -2,11 +2,13 @@ import type {IngredientContent} from '../recipe/recipe';
 import type {ListLine} from './classifyLines';
 import {foldText} from './cleanText';
 import {removeTrailingSymbols} from './lineMarkers';
-import {parseIngredientText} from './parseIngredientLine';
+import {hasQuantity, parseIngredientText} from './parseIngredientLine';
 import {isPreparationNote} from './recipeVocabulary';
 
 // A comma between digits is a decimal separator. Parentheses are matched only to be skipped.
 const LIST_SEPARATORS = /\([^()]{0,200}\)|[;•]|,(?!\d)|, /g;
+// "Sel, poivre" stays one ingredient, as its author wrote it.
+const MIN_BARE_LIST_ITEM_COUNT = 4;
 const PART_LABEL = /^(?:pour|for) [^:,]{2,40}: ?/;
 
 /** Splits at the separators outside parentheses, and keeps a note such as "finement hachés" with its ingredient. */
@@ -34,7 +36,8 @@ const splitList = (text: string): string[] => {
 /** The last two items of a list in a sentence are joined by "et" or "and". */
 const splitLastItem = (items: string[]): string[] => {
   const lastItem = items.at(-1) ?? '';
-  const [, first = '', second = ''] = /^(?:([^(,]{1,80}?) )??(?:et|and) (?!demi|a half)(.+)$/i.exec(lastItem) ?? [];
+  const [, first = '', second = ''] =
+    /^(?:((?:[^(,]|\([^()]{0,80}\)){1,80}?) )??(?:et|and) (?!demi|a half)(.+)$/i.exec(lastItem) ?? [];
   return second === '' || isPreparationNote(second)
     ? items
     : [...items.slice(0, -1), first, second].filter((item) => item !== '');
@@ -42,8 +45,10 @@ const splitLastItem = (items: string[]): string[] => {
 
 const splitIngredients = (text: string, {isInline, marker}: ListLine): string[] => {
   const items = splitList(text);
-  const quantityCount = items.filter((item) => parseIngredientText(item).quantity !== null).length;
-  const isList = isInline || quantityCount >= 2 || (marker === null && items.length >= 4);
+  const isList =
+    isInline ||
+    (marker === null && items.length >= MIN_BARE_LIST_ITEM_COUNT) ||
+    (items.length > 1 && items.filter(hasQuantity).length > 1);
   return isList ? splitLastItem(items) : [text];
 };
 
@@ -55,7 +60,7 @@ const restoreQuantities = (lines: ListLine[]): ListLine[] => {
   const numbers = lines.flatMap(({listNumber}) => listNumber ?? []);
   const isNumberedList = numbers.every((number, index) => number === 1 || number === (numbers[index - 1] ?? 0) + 1);
   return lines.map((line) =>
-    isNumberedList || line.listNumber === null || parseIngredientText(line.text).quantity !== null
+    isNumberedList || line.listNumber === null || hasQuantity(line.text)
       ? line
       : {...line, text: `${line.listNumber} ${line.text}`},
   );

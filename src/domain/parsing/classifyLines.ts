@@ -1,7 +1,7 @@
 import {foldText} from './cleanText';
 import {extractFigures, type Figures} from './extractFigures';
 import {removeTrailingSymbols} from './lineMarkers';
-import {parseIngredientText} from './parseIngredientLine';
+import {hasQuantity, parseIngredientText} from './parseIngredientLine';
 import {matchHeading, type TextLine} from './readTextLines';
 import {countWords, hasWords, isClosing, isGreeting, startsWithInstruction, type Section} from './recipeVocabulary';
 
@@ -30,15 +30,14 @@ const METADATA =
   /^(?:temps|duree|repos|total|difficulte|difficulty|cout|niveau|rest(?:ing)? time|calories|cuisine|course|origine?)\b[^:]{0,20}:/;
 const PART_OF_DISH = /^(?:(?:ingredients )?pour (?:la |le |les |l')|for the )[^,.:]{2,30}$/;
 
-const hasQuantity = (text: string): boolean => parseIngredientText(text).quantity !== null;
 const endsWithPunctuation = (text: string): boolean => /[.!?]$/.test(removeTrailingSymbols(text));
 
 const isSubheading = ({text, marker, isEmphasized}: TextLine): boolean =>
   marker !== 'number' &&
   countWords(text) <= MAX_SUBHEADING_WORD_COUNT &&
+  (text.endsWith(':') || (isEmphasized && marker !== 'bullet') || PART_OF_DISH.test(foldText(text))) &&
   !hasQuantity(text) &&
-  !startsWithInstruction(text.replace(/^pour /i, '')) &&
-  (text.endsWith(':') || (isEmphasized && marker !== 'bullet') || PART_OF_DISH.test(foldText(text)));
+  !startsWithInstruction(text);
 
 const isAside = ({text, marker}: TextLine): boolean =>
   marker !== 'number' && (isClosing(text) || METADATA.test(foldText(text)) || matchHeading(text)?.section === 'notes');
@@ -69,7 +68,7 @@ const inferSection = (line: TextLine, section: Section, lookahead: Lookahead): S
       return 'steps';
     }
   }
-  return !isInstruction && looksLikeIngredient(line) ? 'ingredients' : section;
+  return section === 'introduction' && !isInstruction && looksLikeIngredient(line) ? 'ingredients' : section;
 };
 
 /** The figures of a line that states servings or times, rather than an ingredient or a step that mentions them. */

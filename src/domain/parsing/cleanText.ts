@@ -1,12 +1,18 @@
 import {normalizeText} from '../text/normalizeText';
 
-// Soft hyphens, zero-width characters and direction marks. The joiner U+200D stays inside emoji sequences.
+// Control and zero-width characters, soft hyphens and direction marks. The joiner U+200D stays inside emoji sequences.
 const INVISIBLE_CHARACTERS =
-  /[\u00ad\u200b\u200c\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]|\u200d(?![\u2600-\u27bf\ud83c-\ud83e])/g;
+  /[\0-\x08\x0e-\x1f\u00ad\u200b\u200c\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]|\u200d(?![\u2600-\u27bf\ud83c-\ud83e])/g;
 
-/** One line in NFC, without invisible characters, and with every run of white space reduced to one space. */
-export const cleanLine = (line: string): string =>
-  line.replace(INVISIBLE_CHARACTERS, '').normalize('NFC').replace(/\s+/g, ' ').trim();
+// `normalize` takes quadratic time on a run of combining marks, so a run is cut to Unicode's stream-safe limit of 30.
+const EXCESS_COMBINING_MARKS = /(\p{M}{30})\p{M}+/gu;
+
+/** Trimmed, in NFC and without invisible characters. */
+export const trimLine = (line: string): string =>
+  line.replace(INVISIBLE_CHARACTERS, '').replace(EXCESS_COMBINING_MARKS, '$1').normalize('NFC').trim();
+
+/** As `trimLine`, with every run of white space reduced to one space. */
+export const cleanLine = (line: string): string => trimLine(line).replace(/\s+/g, ' ');
 
 export const splitLines = (text: string): string[] => text.split(/\r\n|[\n\r\v\f\u0085\u2028\u2029]/);
 

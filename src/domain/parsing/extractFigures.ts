@@ -14,6 +14,8 @@ interface FigureForm {
 
 // A longer line is prose, even if it mentions a time.
 const MAX_FIGURE_LINE_LENGTH = 400;
+// A quick test that spares most lines the search.
+const FIGURE_KEYWORD = /prep|cuisson|cook|pers|portion|part|conv|couverts|people|serv|feeds|yield|makes|pour/;
 const SERVINGS_WORD =
   /^ ?(?:personnes?|pers\b\.?|portions?|parts?|convives|couverts|people|persons?|servings?)(?![a-z]| d[e']| of )(?:\(s\))?/;
 const LABEL_END = ' ?[:=-]? ?(?:(?:environ|about|approx\\.?) |~ ?)?';
@@ -66,7 +68,8 @@ const findFigure = (text: string, {label, readValue}: FigureForm) => {
 export const extractFigures = (line: string): {figures: Figures; remainder: string} => {
   const figures: Figures = {};
   let remainder = line;
-  for (const form of line.length > MAX_FIGURE_LINE_LENGTH ? [] : FIGURE_FORMS) {
+  const mayHaveFigure = line.length <= MAX_FIGURE_LINE_LENGTH && FIGURE_KEYWORD.test(foldText(line));
+  for (const form of mayHaveFigure ? FIGURE_FORMS : []) {
     const figure = form.field in figures ? null : findFigure(remainder, form);
     if (figure) {
       figures[form.field] = figure.value;

@@ -3,30 +3,36 @@ import {buildAlternation, cleanLine, foldText} from './cleanText';
 import {readLineMarkers} from './lineMarkers';
 import {readUnit} from './parseUnit';
 import {readAmount, type AmountToken} from './readAmount';
-import {NUMBER_START, readNumber} from './readNumber';
+import {NUMBER_START, readRange} from './readNumber';
+import {isPreparationNote} from './recipeVocabulary';
 import {UNIT_MODIFIER} from './unitVocabulary';
 
 // A longer line is prose. The limit also bounds the search for a quantity after the name.
 const MAX_PARSED_LINE_LENGTH = 400;
+// A digit, a space and a letter.
+const MIN_PARSED_LINE_LENGTH = 3;
 
 /** Lines that start with a number which is not a quantity. */
 const FALSE_QUANTITY = new RegExp(
   `^${buildAlternation(
     '(?:un|une|a)_(?:tout_)?(?:petit_)?(?:peu|soupcon|little|few|bit|lot|couple|touch|hint|mix(?:ture)?|melange)\\b',
-    '(?:une?|an?)_(?:\\w+_)?(?:quantite|amount|quantity)\\b a_(?:volonte|gout|discretion|votre|defaut|servir|la)\\b',
+    '(?:une?|an?)_(?:\\w+_)?(?:quantite|amount|quantity)\\b une_fois\\b a_(?:volonte|gout|discretion|votre|defaut|servir|la)\\b',
     '(?:quatre|cinq|4|5|five|seven|7)[_-](?:epices|spice|baies|parfums|up)\\b half[_-](?:and|&|n)[_-]half 00_',
     'demi-(?:sel|ecreme) (?:la_)?moitie_d(?:u|es|e_l)\\b',
   )}`,
 );
+// "3oignons" lacks a space, whereas "7up" and "1-inch piece" start with one word.
+const WORD_ENDING = /^(?!x )(?:[a-z]{1,3}\b|-[a-z]+ )/;
 /** After a quantity, signs that it was a part of something else: "70 %", "1 lb 2 oz", "1 cup plus 2 tbsp". */
 const UNFINISHED_QUANTITY =
-  /^(?:[\d/]|[.,]\d| ?[%°]| (?:(?:plus|\+|et|and|a|to|-) )?[\d½¼¾](?![\d.,]*(?:%|[ -]?(?:inch|cm|epices|spice)))| (?:minutes?|min|heures?|hours?)\b)/;
-const NAME_PREFIX = /^(?: ?[-:=] | ?[x×*] |[ -])?(?:de la |de l'|de |du |des |d' ?|d |of )?/;
+  /^(?:[\d/]|[.,]\d| ?[%°]| (?:(?:plus|\+|et|and|a|to|-) )?[\d½¼¾](?![\d.,]*(?:%|-[a-z]|[ -]?(?:inch|cm|epices|spice)))| (?:minutes?|min|heures?|hours?)\b)/;
+// Matches the original text, since folding would turn "dés de jambon" into an article.
+const NAME_PREFIX = /^(?: ?[-–—:=x×*] |[ -])?(?:de la |de l['’ʼ]|de |du |des |d['’‘ʼ´`] ?|d |of )?/i;
 const OPTIONAL_LABEL = /^(?:facultatif|optionnel|en option|optional) ?: ?/;
 // French cooks also write "2/3 tomates" for two or three.
-const AMBIGUOUS_FRACTION = /^(?:2\/3|3\/4|4\/5|5\/6|6\/7|7\/8) (?!cups|t\w*spoons|pounds|lbs)[a-z]{3,}[sx]\b/;
+const AMBIGUOUS_FRACTION = /^(?:[2-9]|\d\d)\/\d\d? (?!cups|t\w*spoons|pounds|lbs)[a-z]{3,}[sx]\b/;
 
-const NUMBER_STARTS = new RegExp(`${NUMBER_START}|\\bx(?= ?\\d)|\\b(?:environ|about) `, 'g');
+const AMOUNT_START = new RegExp(`${NUMBER_START}|\\bx(?= ?\\d)|\\b(?:environ|about) `);
 const NAME_SEPARATOR = /(?: ?(?:[:=,(×]|\.{2,}|…|->|→)| -| x) ?$/;
 /** A number after one of these words describes the ingredient: "coupé en 4", "farine type 55", "jus de 2 citrons". */
 const DESCRIBING_WORD = new RegExp(
@@ -35,12 +41,15 @@ const DESCRIBING_WORD = new RegExp(
 const NOTE_START = new RegExp(`^(?:$|[.;]$|\\)|,| \\(| ${UNIT_MODIFIER}\\b)`);
 const MAX_BARE_TRAILING_COUNT = 20;
 
+const startsWithNote = (text: string): boolean =>
+  NOTE_START.test(foldText(text)) || (isPreparationNote(text.trim()) && !/^ (?:de|a|to|ou|or) /.test(foldText(text)));
+
 const appendNotes = (name: string, notes: string[]): string =>
   notes.length === 0 ? name : `${name} (${notes.join(', ')})`;
 
 /** "2 cloves" and "2 cubes, crushed" name the ingredient with a word that is elsewhere a unit. */
 const parseUnitAsName = (line: string, {amount}: AmountToken): IngredientContent | null => {
-  const rest = readNumber(foldText(line))?.rest ?? '';
+  const rest = readRange(foldText(line))?.rest ?? '';
   const isCountUnit = readUnit(rest.trimStart())?.isExact === false;
   return isCountUnit ? {...amount, unit: null, name: line.slice(line.length - rest.length).trim()} : null;
 };
@@ -52,13 +61,11 @@ const parseLeadingAmount = (line: string): IngredientContent | null => {
     return null;
   }
   const foldedRest = foldText(token.rest);
-  // "3oignons" lacks a space, whereas "7up" and "2nd" are words.
-  const isInsideWord =
-    token.amount.unit === null && /^(?!x )(?:[a-z]{1,3}\b|-[a-z]+ )/.test(foldedRest) && /^\d/.test(line);
+  const isInsideWord = token.amount.unit === null && WORD_ENDING.test(foldedRest) && /^\d/.test(line);
   if (isInsideWord || UNFINISHED_QUANTITY.test(foldedRest)) {
     return null;
   }
-  const name = token.rest.slice(NAME_PREFIX.exec(foldedRest)?.[0].length).trim();
+  const name = token.rest.slice(NAME_PREFIX.exec(token.rest)?.[0].length).trim();
   if (/^(?:$|[,.;]|\([^)]*\)$)/.test(name)) {
     return parseUnitAsName(line, token);
   }
@@ -82,7 +89,7 @@ const parseTrailingAmountAt = (line: string, index: number): IngredientContent |
   }
   const isMeasureBeforeNote =
     unit !== null && separator.includes(':') && /^ (?!d[e']|of )[a-z]/.test(foldText(token.rest));
-  if (!isMeasureBeforeNote && !NOTE_START.test(foldText(token.rest))) {
+  if (!isMeasureBeforeNote && !startsWithNote(token.rest)) {
     return null;
   }
   const note = (separator.includes('(') ? token.rest.replace(')', '') : token.rest).replace(/^[,.; ]+/, '');
@@ -92,7 +99,7 @@ const parseTrailingAmountAt = (line: string, index: number): IngredientContent |
 
 const parseTrailingAmount = (line: string): IngredientContent | null => {
   // Only the first number can be the quantity: a line with two is left whole.
-  const index = foldText(line).search(NUMBER_STARTS);
+  const index = foldText(line).search(AMOUNT_START);
   return index > 0 ? parseTrailingAmountAt(line, index) : null;
 };
 
@@ -105,11 +112,13 @@ const parseOptionalIngredient = (line: string): IngredientContent | null => {
 /** Parses a clean line that has no list marker. */
 export const parseIngredientText = (text: string): IngredientContent => {
   const ingredient =
-    text.length > MAX_PARSED_LINE_LENGTH
+    text.length > MAX_PARSED_LINE_LENGTH || text.length < MIN_PARSED_LINE_LENGTH
       ? null
       : (parseLeadingAmount(text) ?? parseOptionalIngredient(text) ?? parseTrailingAmount(text));
   return ingredient ?? {quantity: null, quantityMax: null, unit: null, name: text};
 };
+
+export const hasQuantity = (text: string): boolean => parseIngredientText(text).quantity !== null;
 
 /** Parses a French or English ingredient line. When the quantity is uncertain, the whole line is the name. */
 export const parseIngredientLine = (line: string): IngredientContent =>

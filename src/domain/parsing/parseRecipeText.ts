@@ -4,7 +4,7 @@ import {buildDraft} from './buildDraft';
 import {foldText} from './cleanText';
 import {extractFigures} from './extractFigures';
 import {removeTrailingSymbols} from './lineMarkers';
-import {parseIngredientText} from './parseIngredientLine';
+import {hasQuantity} from './parseIngredientLine';
 import {parseSharedText} from './parseSharedText';
 import {readTextLines, splitMessageLines, type TextLine} from './readTextLines';
 import {hasWords, isGreeting, isUnambiguousInstruction} from './recipeVocabulary';
@@ -29,8 +29,7 @@ const startsBody = (line: TextLine): boolean =>
   line.heading !== null ||
   line.marker === 'number' ||
   (line.marker === 'bullet' && !line.isEmphasized && extractFigures(line.text).remainder === line.text) ||
-  (!line.isEmphasized &&
-    (isUnambiguousInstruction(line.text) || parseIngredientText(getTitleText(line)).quantity !== null));
+  (!line.isEmphasized && (isUnambiguousInstruction(line.text) || hasQuantity(getTitleText(line))));
 
 /** The title comes before the ingredients and steps. A bold or labelled line is preferred to an earlier plain one. */
 const findTitleLine = (lines: TextLine[]): TextLine | undefined => {

@@ -1,6 +1,6 @@
 import type {RecipeDraft, StepContent} from '../recipe/recipe';
 import {formatCreditLines, SHARED_TEXT_LABELS, TIMER_PREFIX, type SharedTextLabels} from '../sharing/sharedTextLayout';
-import {cleanLine, foldText} from './cleanText';
+import {cleanLine, foldText, trimLine} from './cleanText';
 import {extractFigures} from './extractFigures';
 import {parseIngredientLine, parseIngredientText} from './parseIngredientLine';
 import {readDuration} from './readDuration';
@@ -8,12 +8,14 @@ import {hasWords} from './recipeVocabulary';
 
 interface SharedLine {
   text: string;
+  /** The text with its own spacing, such as the no-break spaces of French punctuation. */
+  content: string;
   /** An indented line is the continuation of a step, whatever it says. */
   isIndented: boolean;
 }
 
 const TITLE = /^\*(.+)\*$/;
-const STEP_START = /^\d{1,3}\. /;
+const STEP_START = /^\d{1,3}\.\s/;
 
 const findLastLine = (lines: SharedLine[], isMatch: (text: string) => boolean): number =>
   lines.map(({text, isIndented}) => !isIndented && isMatch(text)).lastIndexOf(true);
@@ -28,25 +30,26 @@ const readTimerLine = (text: string): number | null => {
 /** Timers come from the timer lines only, so a duration in a step's text stays without one. */
 const parseSteps = (lines: SharedLine[]): StepContent[] => {
   const steps: {textLines: string[]; timerMin: number | null}[] = [];
-  for (const {text, isIndented} of lines) {
+  for (const {text, content, isIndented} of lines) {
     const step = steps.at(-1);
     const timerMin = isIndented ? null : readTimerLine(text);
     if (step && timerMin !== null) {
       step.timerMin = timerMin;
     } else if (step && (isIndented || !STEP_START.test(text))) {
-      step.textLines.push(text);
+      step.textLines.push(content);
     } else if (text !== '') {
-      steps.push({textLines: [text.replace(STEP_START, '')], timerMin: null});
+      steps.push({textLines: [content.replace(STEP_START, '')], timerMin: null});
     }
   }
   return steps.map(({textLines, timerMin}) => ({text: textLines.join('\n').trim(), timerMin}));
 };
 
 /** Reads the title, the description and, on the last line, the figures. */
-const parseHeader = (texts: string[]) => {
+const parseHeader = (lines: SharedLine[]) => {
+  const texts = lines.map(({content}) => content);
   const titleIndex = texts.findIndex((text) => TITLE.test(text));
   const figuresIndex = texts.map((text) => text !== '').lastIndexOf(true);
-  const {figures, remainder} = extractFigures(texts[figuresIndex] ?? '');
+  const {figures, remainder} = extractFigures(lines[figuresIndex]?.text ?? '');
   if (titleIndex < 0 || hasWords(remainder)) {
     return null;
   }
@@ -61,7 +64,7 @@ const parseWithLabels = (lines: SharedLine[], labels: SharedTextLabels): RecipeD
   const signatureIndex = findLastLine(lines, (text) => text === labels.signature);
   const stepsIndex = findLastLine(lines.slice(0, Math.max(signatureIndex, 0)), (text) => text === labels.steps);
   const ingredientsIndex = findLastLine(lines.slice(0, Math.max(stepsIndex, 0)), (text) => text === labels.ingredients);
-  const header = ingredientsIndex < 0 ? null : parseHeader(getTexts(lines.slice(0, ingredientsIndex)));
+  const header = ingredientsIndex < 0 ? null : parseHeader(lines.slice(0, ingredientsIndex));
   if (!header) {
     return null;
   }
@@ -89,7 +92,11 @@ const parseWithLabels = (lines: SharedLine[], labels: SharedTextLabels): RecipeD
 
 /** Reads the layout that `formatRecipeText` writes, with no guessing. Returns `null` for any other text. */
 export const parseSharedText = (rawLines: string[]): RecipeDraft | null => {
-  const lines = rawLines.map((line) => ({text: cleanLine(line), isIndented: /^\s{2}/.test(line)}));
+  const lines = rawLines.map((line) => ({
+    text: cleanLine(line),
+    content: trimLine(line),
+    isIndented: /^\s{2}/.test(line),
+  }));
   const drafts = Object.values(SHARED_TEXT_LABELS).map((labels) => parseWithLabels(lines, labels));
   return drafts.find((draft) => draft !== null) ?? null;
 };

@@ -102,7 +102,7 @@ const skipConversion = (text: string): string => {
 const readContainerSize = (text: string): [size: string, rest: string] => {
   const [preposition, size] = splitPrefix(text, /^ (?:de |of )?(?=\d)/);
   const rest = preposition === '' ? null : skipMeasure(size);
-  return rest === null ? readPackageSize(text) : [size.slice(0, size.length - rest.length), rest];
+  return rest === null ? readPackageSize(text) : [size.slice(0, size.length - rest.length), skipConversion(rest)];
 };
 
 /** Reads the part of the number that follows the unit: "1 kg 500", "un verre et demi". */
@@ -143,10 +143,15 @@ export const readAmount = (text: string): AmountToken | null => {
     return null;
   }
   const [addend, afterUnit] = phrase.unit === null || range.max ? [0, phrase.rest] : readAddend(phrase);
-  const [containerSize, rest] = phrase.isExact ? ['', skipConversion(afterUnit)] : readContainerSize(afterUnit);
+  const [containerSize, rest] = phrase.isExact
+    ? readPackageSize(skipConversion(afterUnit))
+    : readContainerSize(afterUnit);
   return {
     amount: {quantity: result.quantity + addend, quantityMax: result.quantityMax, unit: phrase.unit},
-    notes: [...phrase.notes, packageSize, containerSize].filter((note) => note !== ''),
+    // "Deux (2) oignons" only repeats its number.
+    notes: [...phrase.notes, packageSize, containerSize].filter(
+      (note) => note !== '' && Number(note) !== result.quantity,
+    ),
     rest,
   };
 };

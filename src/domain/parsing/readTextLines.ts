@@ -16,15 +16,16 @@ export interface TextLine extends MarkedLine {
 const DATE = '\\d{1,4}[/.-]\\d{1,2}(?:[/.-]\\d{2,4})?';
 const TIME = '\\d{1,2}[:h]\\d{2}(?::\\d{2})?(?:\\s?[ap]m)?';
 const TIMESTAMP = `(?:${DATE},?\\s(?:à\\s)?${TIME}|${TIME},?\\s${DATE})`;
-// "[10/01/2027 12:30] Maman : " when copied, "10/01/2027, 12:30 - Maman: " when exported, "> " when quoted.
-const MESSAGE_PREFIX = new RegExp(
-  `^\\u200e?(?:(?:\\[${TIMESTAMP}\\]|${TIMESTAMP}\\s-)\\s[^:]{1,60}:\\s?|(?:> ?)+)`,
-  'i',
-);
+// "[10/01/2027 12:30] Maman : " when copied, "10/01/2027, 12:30 - Maman: " when exported.
+const MESSAGE_PREFIX = new RegExp(`^\\u200e?(?:\\[${TIMESTAMP}\\]|${TIMESTAMP}\\s-)\\s[^:]{1,60}:\\s?`, 'i');
+const QUOTE_PREFIX = /^(?:> ?)+/;
 
-/** Splits pasted text into raw lines, without the prefixes that a messaging app adds. */
-export const splitMessageLines = (text: string): string[] =>
-  splitLines(text).map((line) => line.replace(MESSAGE_PREFIX, ''));
+/** Splits pasted text into raw lines, without the prefixes that a messaging app or a mail reply adds. */
+export const splitMessageLines = (text: string): string[] => {
+  const lines = splitLines(text).map((line) => line.replace(MESSAGE_PREFIX, ''));
+  const isQuoted = lines.every((line) => line.trim() === '' || QUOTE_PREFIX.test(line));
+  return isQuoted ? lines.map((line) => line.replace(QUOTE_PREFIX, '')) : lines;
+};
 
 const splitAtInlineBreaks = (line: string): string[] => {
   const breakIndexes = Array.from(foldText(line).matchAll(INLINE_BREAK), ({index}) => index + 2)

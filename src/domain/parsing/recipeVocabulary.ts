@@ -45,20 +45,22 @@ const FRENCH_VERB_STEM = buildAlternation(
 );
 const FRENCH_VERB = buildAlternation(
   `${FRENCH_VERB_STEM}e[rz] faire faites fais (?:re)?met(?:tre|tez|s) cui(?:re|sez) serv(?:ir|ez) sers batt(?:re|ez)`,
-  'couvrir frire bouillir redui(?:re|sez) petri(?:r|ssez) blanchi(?:r|ssez) prendre prenez prends ajoute laisse verse',
+  'couvrir garnir frire bouillir redui(?:re|sez) petri(?:r|ssez) blanchi(?:r|ssez) prendre prenez prends ajoute laisse verse',
   `lave remue (?:on|tu)_(?:les?_|y_)?(?:${FRENCH_VERB_STEM}es?|fai[st]|mets?|ser[st]|cuit|prends?)`,
 );
 const ENGLISH_VERB = buildAlternation(
   'add allow bake beat blend boil bring chop combine cook cover crush cut dice dissolve drain fold fry garnish grate',
-  'grill grind heat knead leave let marinate mash melt mix peel place pound pour preheat put reduce remove return rinse',
+  'grill grind heat knead leave let marinate mash melt mix peel place pound preheat put reduce remove return rinse',
   'roast rub saute season serve set simmer slice soak sprinkle steam stir strain taste transfer turn wash whisk',
+  // Not the French preposition.
+  "pour(?!_(?:la|les?|l'\\w+|une?|servir)\\b)",
 );
 const OPENER = buildAlternation(
-  "puis ensuite enfin bien d'abord apres then next first finally now meanwhile gently les? y",
-  '(?:dans|pendant|quand|lorsque|une_fois|in|when|once|while|after)_[^,]{1,60},?',
+  "et puis ensuite enfin bien d'abord apres then next first finally now meanwhile gently les? y",
+  '(?:dans|pendant|quand|lorsque|une_fois|in|when|once|while|after)_[^,]{1,60},?(?:_l[ae]s?)?',
 );
 
-const INSTRUCTION_START = new RegExp(`^(?:${OPENER},? )?(?:${FRENCH_VERB}|${ENGLISH_VERB})\\b`);
+const INSTRUCTION_START = new RegExp(`^(?:${OPENER},? )?(?:${FRENCH_VERB}|${ENGLISH_VERB}(?! of ))\\b`);
 // "Roast chicken" and "Stir fry" are dishes; "Roast the chicken" is an instruction.
 const UNAMBIGUOUS_INSTRUCTION = new RegExp(`^(?:${FRENCH_VERB}\\b|${ENGLISH_VERB} .{0,60}\\b(?:the|until|for|in)\\b)`);
 const GREETING = new RegExp(
@@ -77,7 +79,7 @@ const PREPARATION_NOTE = new RegExp(
   `^${buildAlternation(
     '\\w+ment \\w+ly bien tres en ou or plus pour for to about environ selon au a de sans if such at facultatif optional',
     '(?:hach|eminc|coup|rap|ecras|pel|epluch|lav|pil|mix|egoutt|cisel|nettoy|decoup|grill|tremp|tamis|vid|ecaill)ee?s?',
-    '(?:fondu|battu|moulu|cuit|mur)e?s? cut torn beaten ground \\w{2,}ed(?=$|_(?:and|in|into|or|with|overnight)\\b)',
+    '(?:fondu|battu|moulu|cuit|mur|entier)e?s? cut torn beaten ground \\w{2,}ed(?=$|_(?:and|in|into|or|with|overnight)\\b)',
   )}\\b`,
 );
 

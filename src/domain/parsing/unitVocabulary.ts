@@ -3,8 +3,9 @@ import {buildAlternation, foldText} from './cleanText';
 
 // Every pattern matches folded text.
 
-const FRENCH_SPOON =
-  '(?:cuil{1,2}i?ere?e?(?:s|\\(s\\))?|cueill?eres?|cuil{0,2}s?|c)\\.?[ -]?(?:a\\.?[ -]?|/|de (?=soupe|cafe d))?';
+// The word must end before the kind of spoon, or the plural of "cuillères" would be read as the s of "soupe".
+const SPOON_WORD = '(?:cu(?:il{1,2}i?|eill?)ere?e?(?:s|\\(s\\))?|cuil{0,2}s?)(?![a-z])';
+const FRENCH_SPOON = `(?:${SPOON_WORD}|c)\\.?[ -]?(?:a\\.?[ -]?|/|de (?=soupe|cafe d))?`;
 
 export const STANDARD_UNIT_PATTERNS: Record<StandardUnit, string> = {
   tbsp: `${FRENCH_SPOON}(?:soupes?|table|s)|table ?spoon(?:ful)?s?|tbsps?|tbls?p?s?|tbs?`,
@@ -42,7 +43,7 @@ export const OTHER_UNIT = buildAlternation(
 
 /** Adjectives that may stand before or after a unit. */
 export const UNIT_MODIFIER = buildAlternation(
-  'petite?s? grande?s? gros(?:ses?)? bon(?:ne)?s? belles? beaux? fine?s? rases? bombees? pleine?s? epais(?:ses?)?',
+  'petite?s? grande?s? gde?s? gros(?:ses?)? bon(?:ne)?s? belles? beaux? fine?s? rases? bombees? pleine?s? epais(?:ses?)?',
   'moyen(?:ne)?s? genereuses? small medium large big heaped heaping level rounded generous scant good thick thin fat',
 );
 

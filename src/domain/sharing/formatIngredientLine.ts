@@ -8,15 +8,14 @@ import type {IngredientContent} from '../recipe/recipe';
 
 // An h is listed when it is mute: "d’huile", but "de haricots".
 const ELIDING_START = /^(?:[aeiou]|h(?:uile|uitre|erbe|ibiscus|ysope))/;
-const PREPOSITION_START = /^(?:de |du |des |d'|of )/;
+const PREPOSITION_START = /^(?:de |du |des |d['’]|of )/i;
 const QUOTATION_MARKS: Record<Language, [string, string]> = {fr: ['« ', ' »'], en: ['“', '”']};
 
 const joinUnitAndName = (amountText: string, unit: string, name: string, language: Language): string => {
-  const foldedName = foldText(name);
-  if ((findCountUnit(unit)?.language ?? language) === 'en' || PREPOSITION_START.test(foldedName)) {
+  if ((findCountUnit(unit)?.language ?? language) === 'en' || PREPOSITION_START.test(name)) {
     return `${amountText} ${name}`;
   }
-  return ELIDING_START.test(foldedName) ? `${amountText} d’${name}` : `${amountText} de ${name}`;
+  return ELIDING_START.test(foldText(name)) ? `${amountText} d’${name}` : `${amountText} de ${name}`;
 };
 
 /**
