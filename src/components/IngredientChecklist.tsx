@@ -1,0 +1,112 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {IngredientLine} from '../domain/recipe/ingredientLines';
+import {useAppTheme} from '../styles/theme';
+import {MIN_TOUCH_SIZE, spacing} from '../styles/tokens';
+import {AppText} from './AppText';
+import {Icon} from './Icon';
+import {IconButton} from './IconButton';
+import {IngredientSheet} from './IngredientSheet';
+import {Touchable} from './Touchable';
+
+export interface Checklist {
+  checkedIndexes: number[];
+  toggleIndex: (ingredientIndex: number) => void;
+}
+
+/** Held by the screen, so that several lists of one recipe share their check marks. */
+export const useChecklist = (): Checklist => {
+  const [checkedIndexes, setCheckedIndexes] = useState<number[]>([]);
+  return {
+    checkedIndexes,
+    toggleIndex: (ingredientIndex) =>
+      setCheckedIndexes((indexes) =>
+        indexes.includes(ingredientIndex)
+          ? indexes.filter((index) => index !== ingredientIndex)
+          : [...indexes, ingredientIndex],
+      ),
+  };
+};
+
+interface Props {
+  lines: IngredientLine[];
+  checklist: Checklist;
+}
+
+export const IngredientChecklist = ({lines, checklist}: Props) => {
+  const {t} = useTranslation();
+  const {colors} = useAppTheme();
+  const [explainedLine, setExplainedLine] = useState<IngredientLine | null>(null);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  return (
+    <View>
+      {lines.map((line) => {
+        const isChecked = checklist.checkedIndexes.includes(line.ingredientIndex);
+        return (
+          <View key={line.ingredientIndex} style={[styles.row, {borderColor: colors.outlineVariant}]}>
+            <Touchable
+              role="checkbox"
+              aria-label={`${line.amountText} ${line.name}`.trim()}
+              aria-checked={isChecked}
+              onPress={() => checklist.toggleIndex(line.ingredientIndex)}
+              style={styles.checkbox}>
+              <Icon
+                name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+                color={isChecked ? 'primary' : 'onSurfaceVariant'}
+              />
+              <AppText
+                variant="titleMedium"
+                color={isChecked ? 'onSurfaceVariant' : 'primary'}
+                style={[styles.amount, isChecked && styles.checked]}>
+                {line.amountText}
+              </AppText>
+              <AppText
+                variant="bodyLarge"
+                color={isChecked ? 'onSurfaceVariant' : 'onSurface'}
+                style={[styles.name, isChecked && styles.checked]}>
+                {line.name}
+              </AppText>
+            </Touchable>
+            {line.glossaryEntry?.explanation && (
+              <IconButton
+                icon="information-outline"
+                color="secondary"
+                label={t('ingredients.explain', {name: line.name})}
+                onPress={() => {
+                  setExplainedLine(line);
+                  setIsSheetVisible(true);
+                }}
+                style={styles.explainButton}
+              />
+            )}
+          </View>
+        );
+      })}
+      {explainedLine?.glossaryEntry && (
+        <IngredientSheet
+          entry={explainedLine.glossaryEntry}
+          isVisible={isSheetVisible}
+          onClose={() => setIsSheetVisible(false)}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1},
+  checkbox: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  amount: {minWidth: 96, maxWidth: '42%'},
+  name: {flex: 1},
+  checked: {textDecorationLine: 'line-through'},
+  explainButton: {marginRight: -spacing.sm},
+});

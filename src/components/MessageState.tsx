@@ -1,0 +1,43 @@
+import type {ReactNode} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {spacing} from '../styles/tokens';
+import {AppText} from './AppText';
+import type {IconName} from './Icon';
+import {IconDisc} from './IconDisc';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  message: string;
+  /** The buttons that resolve the state. */
+  children?: ReactNode;
+}
+
+/** An empty or error state, for use inside something that scrolls. */
+export const MessageBlock = ({icon, title, message, children}: Props) => (
+  <View style={styles.block}>
+    <IconDisc icon={icon} size={112} />
+    <AppText role="heading" aria-live="polite" variant="headlineMedium" style={styles.title}>
+      {title}
+    </AppText>
+    <AppText color="onSurfaceVariant" style={styles.message}>
+      {message}
+    </AppText>
+    <View style={styles.actions}>{children}</View>
+  </View>
+);
+
+/** An empty or error state that fills the screen, and scrolls when the text is large. */
+export const MessageState = (props: Props) => (
+  <ScrollView contentContainerStyle={styles.page} keyboardShouldPersistTaps="handled">
+    <MessageBlock {...props} />
+  </ScrollView>
+);
+
+const styles = StyleSheet.create({
+  page: {flexGrow: 1, justifyContent: 'center'},
+  block: {alignItems: 'center', gap: spacing.sm, paddingHorizontal: 32, paddingVertical: spacing.xl},
+  title: {marginTop: spacing.md, textAlign: 'center'},
+  message: {textAlign: 'center'},
+  actions: {alignSelf: 'stretch', gap: spacing.sm, marginTop: spacing.lg},
+});

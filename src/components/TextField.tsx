@@ -1,0 +1,38 @@
+import type {Ref} from 'react';
+import {StyleSheet, View, type TextInput as NativeTextInput, type StyleProp, type ViewStyle} from 'react-native';
+import {TextInput, type TextInputProps} from 'react-native-paper';
+import {radii, spacing} from '../styles/tokens';
+import {AppText} from './AppText';
+
+interface Props extends Omit<TextInputProps, 'label' | 'error' | 'mode' | 'ref'> {
+  label: string;
+  errorMessage?: string;
+  containerStyle?: StyleProp<ViewStyle>;
+  ref?: Ref<NativeTextInput>;
+}
+
+export const FieldError = ({message}: {message: string}) => (
+  <AppText role="alert" aria-live="polite" variant="bodySmall" color="error" style={styles.error}>
+    {message}
+  </AppText>
+);
+
+/** An outlined field with its error below it. */
+export const TextField = ({label, errorMessage, containerStyle, ...inputProps}: Props) => (
+  <View style={containerStyle}>
+    <TextInput
+      mode="outlined"
+      label={label}
+      aria-label={label}
+      error={errorMessage !== undefined}
+      outlineStyle={styles.outline}
+      {...inputProps}
+    />
+    {errorMessage !== undefined && <FieldError message={errorMessage} />}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  outline: {borderRadius: radii.control},
+  error: {marginTop: spacing.xs, marginHorizontal: spacing.xs},
+});

@@ -1,0 +1,21 @@
+import type {RecipeSummary} from './recipe';
+
+type Candidate = Pick<RecipeSummary, 'id' | 'photoPath'>;
+
+/**
+ * Draws a recipe that is not in `drawnIds` and returns the new list, which ends with it. Once the pool is used up
+ * the list starts again, without repeating the last recipe at once. `randomValue` is in [0, 1).
+ */
+export const drawSuggestion = (pool: Candidate[], drawnIds: string[], randomValue: number): string[] => {
+  const undrawn = pool.filter(({id}) => !drawnIds.includes(id));
+  const isPoolUsedUp = undrawn.length === 0;
+  const candidates = isPoolUsedUp ? pool.filter(({id}) => id !== drawnIds.at(-1)) : undrawn;
+  // While pictures are still downloading, the card shows the dishes that have theirs.
+  const withPicture = candidates.filter(({photoPath}) => photoPath !== null);
+  const preferred = withPicture.length > 0 ? withPicture : candidates;
+  const drawn = preferred[Math.floor(randomValue * preferred.length)];
+  if (!drawn) {
+    return drawnIds;
+  }
+  return isPoolUsedUp ? [drawn.id] : [...drawnIds, drawn.id];
+};
