@@ -6,6 +6,7 @@ const path = require('node:path');
 
 // A directory of src/ never imports from a layer listed before its own.
 const LAYERS = [
+  ['startup'],
   ['navigation'],
   ['screens'],
   ['components', 'redux'],
@@ -50,6 +51,8 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/switch-exhaustiveness-check': ['error', {considerDefaultExhaustiveForUnions: true}],
+      // Redux Toolkit types the functions of its listener API, which are meant to be destructured, as methods.
+      '@typescript-eslint/unbound-method': 'off',
       // tsc already checks these, and the rules parse every imported package.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
@@ -103,7 +106,6 @@ module.exports = defineConfig([
       '@typescript-eslint/no-unsafe-assignment': 'off',
       '@typescript-eslint/no-unsafe-member-access': 'off',
       '@typescript-eslint/no-unsafe-return': 'off',
-      '@typescript-eslint/unbound-method': 'off',
     },
   },
 ]);

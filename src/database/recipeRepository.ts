@@ -63,3 +63,7 @@ export const listCategoryRecipes = (
      ORDER BY isBeninese DESC, rowid LIMIT ?`,
     [category, limit],
   );
+
+/** The unarchived main courses, from which Home draws its suggestion. */
+export const listMainCourses = (executor: SqlExecutor): Promise<(RecipeSummary & Pick<Recipe, 'course'>)[]> =>
+  executor.getAll(`SELECT ${RECIPE_SUMMARY_COLUMNS}, course FROM recipes WHERE course = 'main' AND archivedAt IS NULL`);

@@ -1,0 +1,32 @@
+import {useTranslation} from 'react-i18next';
+import type {RecipeSummary} from '../../domain/recipe/recipe';
+import {addFavorite, removeFavorite, useGetFavoritesQuery} from '../endpoints/favoriteEndpoints';
+import {snackbarShown} from '../slices/snackbarSlice';
+import {useAppDispatch} from './storeHooks';
+
+/** The props of a `FavoriteButton` for `recipe`. Removing a favorite offers Undo, which keeps its date. */
+export const useFavorite = (recipe: RecipeSummary) => {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const {favorite} = useGetFavoritesQuery(undefined, {
+    selectFromResult: ({data}) => ({favorite: data?.find(({id}) => id === recipe.id)}),
+  });
+
+  const toggleFavorite = async () => {
+    if (!favorite) {
+      await dispatch(addFavorite.initiate({...recipe, createdAt: new Date().toISOString()}));
+      return;
+    }
+    const {error} = await dispatch(removeFavorite.initiate(recipe.id));
+    if (!error) {
+      dispatch(
+        snackbarShown({
+          message: t('favorites.removed', {recipeName: recipe.name}),
+          action: {label: t('common.undo'), onPress: () => void dispatch(addFavorite.initiate(favorite))},
+        }),
+      );
+    }
+  };
+
+  return {recipeName: recipe.name, isFavorite: favorite !== undefined, onPress: () => void toggleFavorite()};
+};
