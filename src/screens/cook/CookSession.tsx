@@ -1,0 +1,103 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Button} from '../../components/Button';
+import {useChecklist} from '../../components/IngredientChecklist';
+import {NoteCard} from '../../components/NoteCard';
+import {Screen} from '../../components/Screen';
+import {TimerStrip} from '../../components/TimerStrip';
+import {findIngredientMentions} from '../../domain/cooking/ingredientMentions';
+import type {Recipe} from '../../domain/recipe/recipe';
+import {createTimerStepAction, type StackScreenProps} from '../../navigation/routes';
+import {useGetNoteQuery} from '../../redux/endpoints/noteEndpoints';
+import {useTimers} from '../../redux/endpoints/timerEndpoints';
+import {useIngredientLines} from '../../redux/hooks/useIngredientLines';
+import {CookActions} from './CookActions';
+import {DonePage} from './DonePage';
+import {Pager} from './Pager';
+import {StepIngredients} from './StepIngredients';
+import {StepProgress} from './StepProgress';
+import {StepText} from './StepText';
+import {StepTimers} from './StepTimers';
+import {useReadAloud} from './useReadAloud';
+import {useScreenAwake} from './useScreenAwake';
+
+interface Props {
+  recipe: Recipe;
+  servings: number;
+  /** A step's index, or the step count for the Done page. */
+  pageIndex: number;
+  navigation: StackScreenProps<'Cook'>['navigation'];
+}
+
+export const CookSession = ({recipe, servings, pageIndex, navigation}: Props) => {
+  const {t} = useTranslation();
+  const {steps, ingredients} = recipe;
+  const isDone = pageIndex === steps.length;
+  const timers = useTimers();
+  const {data: note} = useGetNoteQuery(recipe.id);
+  const ingredientLines = useIngredientLines(recipe, servings);
+  const checklist = useChecklist();
+  const mentionsByStep = useMemo(
+    () =>
+      findIngredientMentions(
+        steps.map(({text}) => text),
+        ingredients.map(({name}) => name),
+      ),
+    [steps, ingredients],
+  );
+  useScreenAwake();
+  useReadAloud(steps[pageIndex]);
+
+  const showPage = (stepIndex: number) => navigation.setParams({stepIndex});
+  const openNoteEditor = () => navigation.navigate('Note', {recipeId: recipe.id});
+
+  const renderPage = (stepIndex: number) => {
+    const step = steps[stepIndex];
+    if (!step) {
+      return <DonePage recipe={recipe} hasNote={Boolean(note)} onEditNote={openNoteEditor} />;
+    }
+    const mentions = mentionsByStep[stepIndex] ?? [];
+    return (
+      <>
+        {note && stepIndex === 0 && <NoteCard text={note.text} onEdit={openNoteEditor} />}
+        <StepText text={step.text} mentions={mentions} />
+        <StepTimers recipeId={recipe.id} servings={servings} step={step} stepIndex={stepIndex} />
+        <StepIngredients lines={ingredientLines} mentions={mentions} servings={servings} checklist={checklist} />
+      </>
+    );
+  };
+
+  return (
+    <Screen
+      title={isDone ? t('cook.doneTitle') : t('cook.stepTitle', {stepNumber: pageIndex + 1, stepCount: steps.length})}
+      onClose={navigation.goBack}
+      actions={!isDone && <CookActions />}
+      footer={
+        <>
+          <Button
+            variant="outlined"
+            icon="chevron-left"
+            label={t('cook.previous')}
+            disabled={pageIndex === 0}
+            onPress={() => showPage(pageIndex - 1)}
+            style={styles.footerButton}
+          />
+          <Button
+            trailingIcon={isDone ? 'check' : 'chevron-right'}
+            label={t(isDone ? 'cook.finish' : 'cook.next')}
+            onPress={isDone ? navigation.goBack : () => showPage(pageIndex + 1)}
+            style={styles.footerButton}
+          />
+        </>
+      }>
+      <TimerStrip timers={timers} onTimerPress={(timer) => navigation.dispatch(createTimerStepAction(timer))} />
+      <StepProgress stepCount={steps.length} pageIndex={pageIndex} />
+      <Pager pageCount={steps.length + 1} pageIndex={pageIndex} onPageChange={showPage} renderPage={renderPage} />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  footerButton: {flexGrow: 1, minWidth: '45%', minHeight: 56},
+});

@@ -1,0 +1,56 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {IngredientChecklist, type Checklist} from '../../components/IngredientChecklist';
+import {Sheet} from '../../components/Sheet';
+import type {IngredientMention} from '../../domain/cooking/ingredientMentions';
+import type {IngredientLine} from '../../domain/recipe/ingredientLines';
+import {spacing} from '../../styles/tokens';
+
+interface Props {
+  /** All of the recipe's lines. */
+  lines: IngredientLine[];
+  mentions: IngredientMention[];
+  servings: number;
+  checklist: Checklist;
+}
+
+export const StepIngredients = ({lines, mentions, servings, checklist}: Props) => {
+  const {t} = useTranslation();
+  const [isFullListVisible, setIsFullListVisible] = useState(false);
+  const mentionedIndexes = [...new Set(mentions.map(({ingredientIndex}) => ingredientIndex))];
+  const stepLines = mentionedIndexes.flatMap((ingredientIndex) => lines[ingredientIndex] ?? []);
+  const servingsText = t('servings.count', {count: servings});
+  return (
+    <View style={styles.section}>
+      {stepLines.length > 0 && (
+        <>
+          <AppText role="heading" variant="titleSmall">
+            {t('cook.stepIngredients', {servings: servingsText})}
+          </AppText>
+          <IngredientChecklist lines={stepLines} checklist={checklist} />
+        </>
+      )}
+      <Button
+        variant="text"
+        icon="format-list-checks"
+        label={t('cook.allIngredients')}
+        onPress={() => setIsFullListVisible(true)}
+        style={styles.fullListButton}
+      />
+      <Sheet
+        title={t('cook.allIngredientsTitle', {servings: servingsText})}
+        isVisible={isFullListVisible}
+        onClose={() => setIsFullListVisible(false)}>
+        <IngredientChecklist lines={lines} checklist={checklist} />
+      </Sheet>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  section: {gap: spacing.xs},
+  fullListButton: {alignSelf: 'flex-start', marginLeft: -spacing.md + 2},
+});

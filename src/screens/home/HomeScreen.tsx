@@ -1,0 +1,42 @@
+import {useScrollToTop} from '@react-navigation/native';
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet} from 'react-native';
+import {QueryPlaceholder} from '../../components/QueryPlaceholder';
+import {Screen} from '../../components/Screen';
+import {HOME_CATEGORIES} from '../../domain/recipe/recipe';
+import type {TabScreenProps} from '../../navigation/routes';
+import {useGetMainCoursesQuery} from '../../redux/endpoints/recipeEndpoints';
+import {spacing} from '../../styles/tokens';
+import {CatalogStatus} from './CatalogStatus';
+import {CategoryRow} from './CategoryRow';
+import {SuggestionSection} from './SuggestionSection';
+
+export const HomeScreen = ({navigation}: TabScreenProps<'Home'>) => {
+  const {t} = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
+  const mainCoursesQuery = useGetMainCoursesQuery();
+  const mainCourses = mainCoursesQuery.data;
+  const openRecipe = (recipeId: string) => navigation.navigate('Recipe', {recipeId});
+
+  return (
+    <Screen title={t('app.name')}>
+      {mainCourses ? (
+        <ScrollView ref={scrollRef} contentContainerStyle={styles.page}>
+          <CatalogStatus />
+          {mainCourses.length > 0 && <SuggestionSection mainCourses={mainCourses} onRecipePress={openRecipe} />}
+          {HOME_CATEGORIES.map((category) => (
+            <CategoryRow key={category} category={category} onRecipePress={openRecipe} />
+          ))}
+        </ScrollView>
+      ) : (
+        <QueryPlaceholder query={mainCoursesQuery} />
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  page: {gap: spacing.md, padding: spacing.lg},
+});

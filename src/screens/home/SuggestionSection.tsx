@@ -1,0 +1,69 @@
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Card} from '../../components/Card';
+import {Chip, ChipGroup} from '../../components/Chip';
+import {drawSuggestion} from '../../domain/recipe/drawSuggestion';
+import {matchesMoment, MOMENTS, type Moment} from '../../domain/recipe/moment';
+import type {Recipe, RecipeSummary} from '../../domain/recipe/recipe';
+import {spacing} from '../../styles/tokens';
+import {SuggestionCard} from './SuggestionCard';
+
+interface Props {
+  mainCourses: (RecipeSummary & Pick<Recipe, 'course'>)[];
+  onRecipePress: (recipeId: string) => void;
+}
+
+export const SuggestionSection = ({mainCourses, onRecipePress}: Props) => {
+  const {t} = useTranslation();
+  const [moment, setMoment] = useState<Moment>('lunch');
+  const [drawnIdsByMoment, setDrawnIdsByMoment] = useState<Partial<Record<Moment, string[]>>>({});
+  const [firstRandomValue] = useState(Math.random);
+
+  const pool = useMemo(() => mainCourses.filter((recipe) => matchesMoment(recipe, moment)), [mainCourses, moment]);
+  const drawnIds = drawnIdsByMoment[moment] ?? [];
+  const suggestion = pool.find(({id}) => id === drawnIds.at(-1));
+  const drawNext = (randomValue: number) =>
+    setDrawnIdsByMoment({...drawnIdsByMoment, [moment]: drawSuggestion(pool, drawnIds, randomValue)});
+
+  // The first draw of a moment, or the suggested recipe has just been deleted.
+  if (!suggestion && pool.length > 0) {
+    drawNext(firstRandomValue);
+  }
+
+  return (
+    <View style={styles.section}>
+      <AppText role="heading" variant="headlineMedium">
+        {t('home.question')}
+      </AppText>
+      <ChipGroup>
+        {MOMENTS.map((option) => (
+          <Chip
+            key={option}
+            role="radio"
+            label={t(`home.moment.${option}`)}
+            isSelected={option === moment}
+            onPress={() => setMoment(option)}
+          />
+        ))}
+      </ChipGroup>
+      {suggestion ? (
+        <SuggestionCard
+          recipe={suggestion}
+          onPress={() => onRecipePress(suggestion.id)}
+          onReshuffle={pool.length > 1 ? () => drawNext(Math.random()) : undefined}
+        />
+      ) : (
+        <Card style={styles.emptyCard}>
+          <AppText color="onSurfaceVariant">{t('home.noSuggestion')}</AppText>
+        </Card>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  section: {gap: spacing.sm},
+  emptyCard: {alignItems: 'center', padding: spacing.xl},
+});

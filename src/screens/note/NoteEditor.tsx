@@ -1,0 +1,129 @@
+import {useNavigation, usePreventRemove, type NavigationAction} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, StyleSheet, TextInput, View} from 'react-native';
+import {AlertDialog} from '../../components/AlertDialog';
+import {AppBarAction} from '../../components/AppBar';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {Screen} from '../../components/Screen';
+import {FieldError} from '../../components/TextField';
+import {MAX_NOTE_LENGTH, type Note} from '../../domain/note/note';
+import {countCodePoints} from '../../domain/text/countCodePoints';
+import {noteApi} from '../../redux/endpoints/noteEndpoints';
+import {useGetRecipeQuery} from '../../redux/endpoints/recipeEndpoints';
+import {useAppDispatch} from '../../redux/hooks/storeHooks';
+import {snackbarShown} from '../../redux/slices/snackbarSlice';
+import {useAppTheme} from '../../styles/theme';
+import {radii, spacing} from '../../styles/tokens';
+
+const {saveNote} = noteApi.endpoints;
+
+interface Props {
+  recipeId: string;
+  note: Note | null;
+}
+
+export const NoteEditor = ({recipeId, note}: Props) => {
+  const {t} = useTranslation();
+  const {colors, fonts} = useAppTheme();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const {data: recipe} = useGetRecipeQuery(recipeId);
+  const [text, setText] = useState(note?.text ?? '');
+  const [isSaved, setIsSaved] = useState(false);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const length = countCodePoints(text);
+  const excessLength = length - MAX_NOTE_LENGTH;
+
+  usePreventRemove(!isSaved && text.trim() !== (note?.text ?? '').trim(), ({data}) => {
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
+  // In an effect, so that the guard above is off by the time the screen leaves.
+  useEffect(() => {
+    if (isSaved) {
+      navigation.goBack();
+    }
+  }, [isSaved, navigation]);
+
+  const saveText = async (newText: string) => {
+    const {error} = await dispatch(saveNote.initiate({recipeId, text: newText, updatedAt: new Date().toISOString()}));
+    if (error) {
+      return;
+    }
+    if (note && newText.trim() === '') {
+      const action = {label: t('common.undo'), onPress: () => void dispatch(saveNote.initiate(note))};
+      dispatch(snackbarShown({message: t('note.deleted'), action}));
+    }
+    setIsSaved(true);
+  };
+
+  return (
+    <Screen
+      title={t('note.title')}
+      onClose={() => navigation.goBack()}
+      actions={
+        note && <AppBarAction icon="trash-can-outline" label={t('note.delete')} onPress={() => void saveText('')} />
+      }
+      avoidsKeyboard
+      footer={
+        <Button
+          label={t('common.save')}
+          icon="check"
+          disabled={excessLength > 0}
+          onPress={() => void saveText(text)}
+          style={styles.saveButton}
+        />
+      }>
+      <View style={styles.page}>
+        <View style={styles.header}>
+          <AppText variant="headlineSmall" numberOfLines={1} style={styles.recipeName}>
+            {recipe?.name}
+          </AppText>
+          <AppText variant="bodySmall" color={excessLength > 0 ? 'error' : 'onSurfaceVariant'}>
+            {t('note.counter', {length, maxLength: MAX_NOTE_LENGTH})}
+          </AppText>
+        </View>
+        <TextInput
+          aria-label={t('note.title')}
+          value={text}
+          onChangeText={setText}
+          placeholder={t('note.placeholder')}
+          placeholderTextColor={colors.onSurfaceVariant}
+          cursorColor={colors.primary}
+          multiline
+          autoFocus
+          style={[
+            styles.input,
+            fonts.bodyLarge,
+            {
+              color: colors.onSurface,
+              backgroundColor: colors.surface,
+              borderColor: excessLength > 0 ? colors.error : colors.outline,
+            },
+          ]}
+        />
+        {excessLength > 0 && <FieldError message={t('note.tooLong', {count: excessLength})} />}
+      </View>
+      {blockedAction && (
+        <AlertDialog
+          icon="note-edit-outline"
+          title={t('note.discardTitle')}
+          message={t('note.discardMessage')}
+          onDismiss={() => setBlockedAction(null)}>
+          <Button label={t('note.keepEditing')} onPress={() => setBlockedAction(null)} />
+          <Button variant="text" label={t('note.discard')} onPress={() => navigation.dispatch(blockedAction)} />
+        </AlertDialog>
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  page: {flex: 1, gap: spacing.sm, padding: spacing.lg},
+  header: {flexDirection: 'row', alignItems: 'baseline', gap: spacing.md},
+  recipeName: {flex: 1},
+  input: {flex: 1, padding: spacing.lg, borderWidth: 1, borderRadius: radii.control, textAlignVertical: 'top'},
+  saveButton: {flex: 1},
+});

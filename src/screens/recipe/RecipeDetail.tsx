@@ -1,0 +1,106 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {FavoriteButton} from '../../components/FavoriteButton';
+import {IngredientChecklist, useChecklist} from '../../components/IngredientChecklist';
+import {NoteCard} from '../../components/NoteCard';
+import {RecipeCarousel} from '../../components/RecipeCarousel';
+import {RecipePicture} from '../../components/RecipePicture';
+import {Screen} from '../../components/Screen';
+import {SectionHeader} from '../../components/SectionHeader';
+import {ServingsStepper} from '../../components/ServingsStepper';
+import type {Recipe} from '../../domain/recipe/recipe';
+import type {StackScreenProps} from '../../navigation/routes';
+import {useGetNoteQuery} from '../../redux/endpoints/noteEndpoints';
+import {useGetAccompanimentsQuery} from '../../redux/endpoints/recipeEndpoints';
+import {useSetting} from '../../redux/hooks/storeHooks';
+import {useFavorite} from '../../redux/hooks/useFavorite';
+import {useIngredientLines} from '../../redux/hooks/useIngredientLines';
+import {spacing} from '../../styles/tokens';
+import {RecipeIntroduction} from './RecipeIntroduction';
+import {StepList} from './StepList';
+
+const PICTURE_ASPECT_RATIO = 1.45;
+const PLACEHOLDER_ASPECT_RATIO = 2.6;
+// How far below the picture the name ends.
+const NAME_OFFSET = 64;
+
+interface Props {
+  recipe: Recipe;
+  plannedServings: number | undefined;
+  navigation: StackScreenProps<'Recipe'>['navigation'];
+}
+
+export const RecipeDetail = ({recipe, plannedServings, navigation}: Props) => {
+  const {t} = useTranslation();
+  const recipeId = recipe.id;
+  const householdSize = useSetting('householdSize');
+  const [chosenServings, setChosenServings] = useState(plannedServings);
+  const servings = chosenServings ?? householdSize ?? recipe.servings;
+  const ingredientLines = useIngredientLines(recipe, servings);
+  const checklist = useChecklist();
+  const favoriteProps = useFavorite(recipe);
+  const {data: note} = useGetNoteQuery(recipeId);
+  const {data: accompaniments = []} = useGetAccompanimentsQuery(recipeId);
+
+  const pictureHeight =
+    useWindowDimensions().width / (recipe.photoPath === null ? PLACEHOLDER_ASPECT_RATIO : PICTURE_ASPECT_RATIO);
+  const [isNameScrolledOut, setIsNameScrolledOut] = useState(false);
+  const openNoteEditor = () => navigation.navigate('Note', {recipeId});
+
+  return (
+    <Screen
+      title={isNameScrolledOut ? recipe.name : ''}
+      onBack={navigation.goBack}
+      footer={
+        <Button
+          icon="chef-hat"
+          label={t('recipe.startCooking')}
+          onPress={() => navigation.navigate('Cook', {recipeId, servings, stepIndex: 0})}
+          style={styles.cookButton}
+        />
+      }>
+      <ScrollView
+        onScroll={({nativeEvent}) => setIsNameScrolledOut(nativeEvent.contentOffset.y > pictureHeight + NAME_OFFSET)}
+        scrollEventThrottle={64}>
+        <RecipePicture recipe={recipe} iconSize={64} style={{height: pictureHeight}} />
+        <FavoriteButton {...favoriteProps} />
+        <View style={styles.content}>
+          {recipe.archivedAt !== null && <Banner icon="archive-outline" message={t('recipe.archivedBanner')} />}
+          <RecipeIntroduction recipe={recipe} />
+          <View style={styles.section}>
+            <SectionHeader title={t('ingredients.title')}>
+              <ServingsStepper servings={servings} onChange={setChosenServings} />
+            </SectionHeader>
+            <IngredientChecklist lines={ingredientLines} checklist={checklist} />
+          </View>
+          {note ? (
+            <NoteCard text={note.text} onEdit={openNoteEditor} />
+          ) : (
+            <Button variant="outlined" icon="note-plus-outline" label={t('note.add')} onPress={openNoteEditor} />
+          )}
+          <StepList steps={recipe.steps} />
+          {accompaniments.length > 0 && (
+            <View>
+              <SectionHeader title={t('recipe.servedWith')} />
+              <RecipeCarousel
+                recipes={accompaniments}
+                onRecipePress={(accompanimentId) =>
+                  navigation.push('Recipe', {recipeId: accompanimentId, servings: chosenServings})
+                }
+              />
+            </View>
+          )}
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {gap: spacing.lg, padding: spacing.lg},
+  section: {gap: spacing.xs},
+  cookButton: {flexGrow: 1},
+});

@@ -1,0 +1,48 @@
+import {loadAsync} from 'expo-font';
+import {ICON_FONT_ASSETS} from '../components/Icon';
+import {readCatalogMeta} from '../database/catalogRepository';
+import {openDatabase} from '../database/database';
+import {readSettings} from '../device/settingsStorage';
+import {applyLanguagePreference} from '../i18n/i18n';
+import {createStore, disposeStore, type AppStore} from '../redux/createStore';
+import {recipeApi} from '../redux/endpoints/recipeEndpoints';
+import type {Services} from '../redux/services';
+import {downloadCatalog, downloadMissingImages} from '../redux/thunks/catalogThunks';
+import {FONT_ASSETS} from '../styles/typography';
+
+export interface Session {
+  store: AppStore;
+  isFirstLaunch: boolean;
+  close: () => Promise<void>;
+}
+
+const restoreSettings = async () => {
+  const settings = await readSettings();
+  await applyLanguagePreference(settings.language);
+  return settings;
+};
+
+/** Everything that must be ready before the first screen. Rejects when the database cannot be opened. */
+export const startSession = async (services: Services): Promise<Session> => {
+  const databasePromise = services.openSqlConnection().then(openDatabase);
+  const settingsPromise = restoreSettings();
+  // The error screen needs the fonts and the language too, and a font that fails leaves the system's in its place.
+  await Promise.allSettled([databasePromise, settingsPromise, loadAsync({...FONT_ASSETS, ...ICON_FONT_ASSETS})]);
+  const database = await databasePromise;
+  const settings = await settingsPromise;
+  const hasCatalog = (await readCatalogMeta(database)) !== null;
+
+  const store = createStore({...services, database}, settings);
+  void store.dispatch(hasCatalog ? downloadMissingImages() : downloadCatalog());
+  // Never unsubscribed, so that a recipe opens with its ingredient names already inflected.
+  void store.dispatch(recipeApi.endpoints.getGlossary.initiate());
+
+  return {
+    store,
+    isFirstLaunch: !hasCatalog && !settings.hasSkippedDownload,
+    close: () => {
+      disposeStore(store);
+      return database.close();
+    },
+  };
+};
