@@ -3,7 +3,15 @@ import {extractFigures, type Figures} from './extractFigures';
 import {removeTrailingSymbols} from './lineMarkers';
 import {hasQuantity, parseIngredientText} from './parseIngredientLine';
 import {matchHeading, type TextLine} from './readTextLines';
-import {countWords, hasWords, isClosing, isGreeting, startsWithInstruction, type Section} from './recipeVocabulary';
+import {
+  containsInstruction,
+  countWords,
+  hasWords,
+  isClosing,
+  isGreeting,
+  startsWithInstruction,
+  type Section,
+} from './recipeVocabulary';
 
 export interface ListLine extends TextLine {
   /** The sub-heading just above this line: "Pour la sauce". */
@@ -47,6 +55,11 @@ const isSentence = ({text}: TextLine): boolean =>
   (!hasQuantity(text) || /^(?:une?|an?) /i.test(text)) &&
   !/,.*,.*,/.test(text.slice(0, 60));
 
+const isShortStep = ({text, isAfterBlankLine}: TextLine): boolean =>
+  endsWithPunctuation(text) &&
+  !hasQuantity(text) &&
+  (containsInstruction(text) || (isAfterBlankLine && countWords(text) > MAX_BARE_INGREDIENT_WORD_COUNT));
+
 const looksLikeIngredient = (line: TextLine): boolean =>
   !isGreeting(line.text) &&
   !isSentence(line) &&
@@ -63,7 +76,8 @@ const inferSection = (line: TextLine, section: Section, lookahead: Lookahead): S
   const isInstruction = startsWithInstruction(line.text);
   if (!lookahead.hasStepsHeading && !line.isInline) {
     const isListedStep = line.marker === 'number' && !looksLikeIngredient(line);
-    const isProseStep = section === 'ingredients' && line.marker !== 'bullet' && isSentence(line);
+    const isProseStep =
+      section === 'ingredients' && line.marker !== 'bullet' && (isSentence(line) || isShortStep(line));
     if (isInstruction || isListedStep || isProseStep) {
       return 'steps';
     }

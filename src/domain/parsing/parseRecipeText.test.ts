@@ -132,6 +132,8 @@ describe('parseRecipeText', () => {
       'Étapes\nMettre 1 c. à s. Maggi. Écraser. Servir !',
       ['Mettre 1 c. à s. Maggi.', 'Écraser.', 'Servir !'],
     ],
+    ['a verb inside the sentence', '1 poulet\nLa veille, mariner le poulet.', ['La veille, mariner le poulet.']],
+    ['a step named like a heading', 'Mode de cuisson :\n1) Laver\n2) Cuisson', ['Laver', 'Cuisson']],
     ['informal wording', '- tomates\ntu écrases tout\non fait frire', ['tu écrases tout', 'on fait frire']],
   ])('finds the steps in a method with %s', (_variant, text, expected) => {
     expect(parseStepTexts(text)).toEqual(expected);

@@ -43,6 +43,8 @@ const splitPrefix = (text: string, pattern: RegExp): [prefix: string, rest: stri
   return [text.slice(0, length), text.slice(length)];
 };
 
+const toSingular = (unit: string): string => findCountUnit(unit.toLowerCase())?.singular ?? unit;
+
 const readKnownUnit = (text: string): UnitPhrase | null => {
   const [, phrase] = splitPrefix(text, UNIT_PREFIX);
   const foldedPhrase = foldText(phrase);
@@ -56,13 +58,18 @@ const readKnownUnit = (text: string): UnitPhrase | null => {
     return {unit: token.standardUnit, isExact: true, notes: [modifier.trim(), trailingModifier.trim()], rest};
   }
   const typedUnit = phrase.slice(0, phrase.length - rest.length).replace('(s)', '');
-  return {unit: findCountUnit(typedUnit.toLowerCase())?.singular ?? typedUnit, isExact: token.isExact, notes: [], rest};
+  return {unit: toSingular(typedUnit), isExact: token.isExact, notes: [], rest};
 };
 
 const readUnitPhrase = (text: string): UnitPhrase => {
   const quotedUnit = QUOTED_UNIT.exec(text);
   if (quotedUnit) {
-    return {unit: parseUnit(quotedUnit[1] ?? ''), isExact: false, notes: [], rest: text.slice(quotedUnit[0].length)};
+    return {
+      unit: parseUnit(toSingular(quotedUnit[1] ?? '')),
+      isExact: false,
+      notes: [],
+      rest: text.slice(quotedUnit[0].length),
+    };
   }
   const initial = SPOON_INITIAL.exec(text);
   if (initial) {

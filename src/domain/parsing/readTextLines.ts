@@ -19,6 +19,7 @@ const TIMESTAMP = `(?:${DATE},?\\s(?:à\\s)?${TIME}|${TIME},?\\s${DATE})`;
 // "[10/01/2027 12:30] Maman : " when copied, "10/01/2027, 12:30 - Maman: " when exported.
 const MESSAGE_PREFIX = new RegExp(`^\\u200e?(?:\\[${TIMESTAMP}\\]|${TIMESTAMP}\\s-)\\s[^:]{1,60}:\\s?`, 'i');
 const QUOTE_PREFIX = /^(?:> ?)+/;
+const NUMBERED_HEADING = /^(?:les |la )?(?:ingredients|preparation|etapes|instructions|method|steps) ?:?$/;
 
 /** Splits pasted text into raw lines, without the prefixes that a messaging app or a mail reply adds. */
 export const splitMessageLines = (text: string): string[] => {
@@ -67,12 +68,13 @@ const splitHeading = (line: TextLine): TextLine[] => {
   const {figures, remainder} = extractFigures(line.text.slice(0, colonIndex));
   const label = removeTrailingSymbols(remainder).replace(/ [-–]$/, '');
   const heading = isFalseHeading(line.text) ? null : matchHeading(label + line.text.slice(colonIndex));
-  if (!heading || (line.marker === 'number' && (heading.content !== '' || heading.hasQualifier))) {
+  // "2. Préparation" is a heading, whereas "2. Cuisson" is a step.
+  if (!heading || (line.marker === 'number' && !NUMBERED_HEADING.test(foldText(line.text)))) {
     return [line];
   }
   if (heading.section === 'notes') {
     // A note on one line ("Astuce : …") does not end the section that it interrupts.
-    return hasWords(heading.content) || line.marker === 'number' ? [line] : [{...line, heading: 'notes'}];
+    return hasWords(heading.content) ? [line] : [{...line, heading: 'notes'}];
   }
   const headingLine = {...line, heading: heading.section, figures, text: heading.hasQualifier ? `${label} :` : ''};
   return hasWords(heading.content)

@@ -10,7 +10,7 @@ const INGREDIENTS_HEADING = buildAlternation(
 );
 const STEPS_HEADING = buildAlternation(
   '(?:(?:mode|methode|etapes)_de_(?:la_)?)?preparation etapes?(?:_a_suivre)? instructions? methode? directions?',
-  "procedures? procede realisation cuisson recette steps marche_a_suivre mode_(?:operatoire|d'emploi) deroulement",
+  "procedures? procede realisation cuisson recette steps marche_a_suivre mode_(?:operatoire|de_cuisson|d'emploi) deroulement",
   'cooking_(?:instructions|directions|method|steps) comment_(?:faire|preparer|proceder) how_to_(?:make|prepare|cook)(?:_it)?',
 );
 const NOTES_HEADING = buildAlternation(
@@ -63,6 +63,8 @@ const OPENER = buildAlternation(
 const INSTRUCTION_START = new RegExp(`^(?:${OPENER},? )?(?:${FRENCH_VERB}|${ENGLISH_VERB}(?! of ))\\b`);
 // "Roast chicken" and "Stir fry" are dishes; "Roast the chicken" is an instruction.
 const UNAMBIGUOUS_INSTRUCTION = new RegExp(`^(?:${FRENCH_VERB}\\b|${ENGLISH_VERB} .{0,60}\\b(?:the|until|for|in)\\b)`);
+// After "à" or "pour" the verb gives an ingredient's purpose: "huile pour frire".
+const INNER_INSTRUCTION = new RegExp(`(?<!\\b(?:a|pour)) ${FRENCH_VERB} `);
 const GREETING = new RegExp(
   `^${buildAlternation(
     'bonjour bonsoir salut coucou cc bjr slt hello hi hey good_(?:morning|afternoon|evening) voici voila tiens here',
@@ -85,6 +87,7 @@ const PREPARATION_NOTE = new RegExp(
 
 export const startsWithInstruction = (text: string): boolean => INSTRUCTION_START.test(foldText(text));
 export const isUnambiguousInstruction = (text: string): boolean => UNAMBIGUOUS_INSTRUCTION.test(foldText(text));
+export const containsInstruction = (text: string): boolean => INNER_INSTRUCTION.test(foldText(text));
 export const isGreeting = (text: string): boolean => GREETING.test(foldText(text));
 export const isClosing = (text: string): boolean => CLOSING.test(foldText(text));
 /** "finement hachés", "to taste": the end of the previous ingredient rather than a new one. */
