@@ -1,0 +1,54 @@
+import * as z from 'zod';
+import {CATEGORIES, COURSES, DIFFICULTIES, MOOD_TAGS} from '../recipe/recipe';
+
+const hasUniqueIds = (rows: {id: string}[]) => new Set(rows.map(({id}) => id)).size === rows.length;
+
+const ingredientRowSchema = z.object({id: z.string(), quantity: z.string(), unit: z.string(), name: z.string()});
+const stepRowSchema = z.object({id: z.string(), text: z.string(), timerMin: z.string()});
+
+/**
+ * The editor's fields as typed, which is the `form` JSON of a draft. It sets no length or count limit, because a draft
+ * keeps whatever was typed or pasted: the limits apply at Save.
+ */
+export const recipeFormSchema = z.object({
+  name: z.string(),
+  category: z.enum(CATEGORIES),
+  difficulty: z.literal(DIFFICULTIES),
+  prepMin: z.string(),
+  cookMin: z.string(),
+  servings: z.string(),
+  description: z.string(),
+  region: z.string(),
+  moodTags: z.array(z.enum(MOOD_TAGS)),
+  ingredients: z.array(ingredientRowSchema).refine(hasUniqueIds, 'Ingredient row ids must be unique'),
+  steps: z.array(stepRowSchema).refine(hasUniqueIds, 'Step row ids must be unique'),
+  originUrl: z.string().nullable(),
+  /** Values of the edited or copied recipe that have no field; `category` is the one that `course` goes with. */
+  baseRecipe: z
+    .object({
+      category: z.enum(CATEGORIES),
+      course: z.enum(COURSES),
+      country: z.string().nullable(),
+      servedWith: z.array(z.string()),
+    })
+    .nullable(),
+});
+
+export type RecipeForm = z.infer<typeof recipeFormSchema>;
+export type IngredientRow = z.infer<typeof ingredientRowSchema>;
+export type StepRow = z.infer<typeof stepRowSchema>;
+
+/** Everything that the editor changes. */
+export interface EditorContent {
+  /** Relative to the documents directory. May be the file of the saved recipe. */
+  photoPath: string | null;
+  form: RecipeForm;
+}
+
+/** A row of `drafts`. */
+export interface EditorDraft extends EditorContent {
+  /** The id of the edited recipe, or the id that a new recipe will get. */
+  recipeId: string;
+  /** ISO timestamp. */
+  updatedAt: string;
+}
