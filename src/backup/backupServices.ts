@@ -1,0 +1,20 @@
+import type {Database} from '../database/database';
+import {TEMPORARY_DIRECTORY, type FileStore} from '../device/fileStore';
+import {createTaskQueue} from '../domain/concurrency/taskQueue';
+
+export interface BackupServices {
+  database: Database;
+  files: FileStore;
+}
+
+export interface TransferOptions {
+  /** Stops the work before the next photo. */
+  signal: AbortSignal;
+  onProgress: (progress: {completedCount: number; totalCount: number}) => void;
+}
+
+export const EXPORT_DIRECTORY = `${TEMPORARY_DIRECTORY}/export`;
+export const RESTORE_DIRECTORY = `${TEMPORARY_DIRECTORY}/restore`;
+
+/** A canceled backup or restore cleans up after its screen has closed, which must end before the next task starts. */
+export const enqueueDataTask = createTaskQueue();
