@@ -5,9 +5,9 @@ export const PLAN_TABLES = `
     slot TEXT NOT NULL CHECK (slot IN ('lunch', 'dinner')),
     position INTEGER NOT NULL,
     recipeId TEXT NOT NULL REFERENCES recipes ON DELETE CASCADE,
-    servings INTEGER NOT NULL CHECK (servings BETWEEN 1 AND 20)
+    servings INTEGER NOT NULL CHECK (servings BETWEEN 1 AND 20),
+    UNIQUE (date, slot, recipeId) -- Its index also serves the reads by date.
   );
-  CREATE INDEX planEntriesBySlot ON planEntries (date, slot, position);
   CREATE INDEX planEntriesByRecipe ON planEntries (recipeId);
 
   -- Lines that the user added to a week's shopping list.
