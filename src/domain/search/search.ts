@@ -31,8 +31,14 @@ export interface SearchCriteria {
   filters: SearchFilters;
 }
 
-export interface SearchRequest extends SearchCriteria {
+/** Decides which recipes match, and in which order. */
+export interface Search extends SearchCriteria {
   sortOrder: SortOrder;
+}
+
+export const DEFAULT_SEARCH: Search = {query: '', searchMode: 'name', sortOrder: 'relevance', filters: {}};
+
+export interface SearchRequest extends Search {
   limit: number;
   offset: number;
 }
