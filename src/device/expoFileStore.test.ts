@@ -1,6 +1,8 @@
+import {fetch} from 'expo/fetch';
 import {bytesByUri, Directory, File, openHandleUris, Paths, resetFileSystem} from '../../test/fakes/expoFileSystemMock';
 import {expoFileStore as files} from './expoFileStore';
 
+jest.mock('expo/fetch', () => ({fetch: jest.fn()}));
 jest.mock('expo-file-system', () => jest.requireActual('../../test/fakes/expoFileSystemMock'));
 jest.mock('expo-crypto', () => ({
   CryptoDigestAlgorithm: {SHA256: 'SHA-256'},
@@ -13,7 +15,6 @@ const ABC_BYTES = Uint8Array.of(97, 98, 99);
 beforeEach(() => {
   resetFileSystem();
   jest.restoreAllMocks();
-  File.downloadFileAsync.mockReset();
 });
 
 describe('paths', () => {
@@ -154,33 +155,44 @@ describe('downloadFile', () => {
   const FILE_URL = 'https://catalog.invalid/catalog/manifest.json';
   const {signal} = new AbortController();
 
-  it('passes the signal and the headers, and may replace a partial file', async () => {
-    const headers = {'Cache-Control': 'no-cache'};
+  const answerWithChunks = (status: number, chunkTexts: string[]) => {
+    const chunks = chunkTexts.map((text) => new TextEncoder().encode(text)).values();
+    const body = {getReader: () => ({read: () => Promise.resolve(chunks.next())})};
+    jest.mocked(fetch).mockResolvedValue({ok: status === 200, status, body} as Awaited<ReturnType<typeof fetch>>);
+  };
 
-    await files.downloadFile(FILE_URL, 'temporary/a', {headers, signal, onProgress: jest.fn()});
+  it('passes the signal, and uses neither cookies nor the HTTP cache', async () => {
+    answerWithChunks(200, []);
 
-    expect(File.downloadFileAsync).toHaveBeenCalledWith(FILE_URL, new File(Paths.document, 'temporary/a'), {
-      headers,
+    await files.downloadFile(FILE_URL, 'temporary/a', {signal, onProgress: jest.fn()});
+
+    expect(fetch).toHaveBeenLastCalledWith(FILE_URL, {
+      headers: {'Cache-Control': 'no-store'},
+      credentials: 'omit',
       signal,
-      idempotent: true,
-      onProgress: expect.any(Function),
     });
-    expect(new Directory(Paths.document, 'temporary').exists).toBe(true);
   });
 
-  it('reports the received byte count', async () => {
+  it('replaces a partial file with the whole body', async () => {
+    await files.writeBytes('temporary/a', ABC_BYTES);
+    answerWithChunks(200, ['ga', 'ri']);
+
+    await files.downloadFile(FILE_URL, 'temporary/a', {signal, onProgress: jest.fn()});
+
+    expect(await files.readText('temporary/a')).toBe('gari');
+  });
+
+  it('reports the byte count received so far', async () => {
     const onProgress = jest.fn();
-    File.downloadFileAsync.mockImplementation((_url, _file, options: {onProgress: (progress: object) => void}) =>
-      options.onProgress({bytesWritten: 512, totalBytes: -1}),
-    );
+    answerWithChunks(200, ['gbo', 'ma']);
 
     await files.downloadFile(FILE_URL, 'temporary/a', {signal, onProgress});
 
-    expect(onProgress.mock.calls).toEqual([[512]]);
+    expect(onProgress.mock.calls).toEqual([[3], [5]]);
   });
 
   it('rejects when the host refuses', async () => {
-    File.downloadFileAsync.mockRejectedValue(new Error('response has status: 503'));
+    answerWithChunks(503, ['Service unavailable']);
 
     await expect(files.downloadFile(FILE_URL, 'temporary/a', {signal, onProgress: jest.fn()})).rejects.toThrow('503');
   });

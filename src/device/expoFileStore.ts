@@ -1,9 +1,10 @@
+import {fetch} from 'expo/fetch';
 import {CryptoDigestAlgorithm, digest} from 'expo-crypto';
 import {Directory, File, FileMode, Paths} from 'expo-file-system';
 import {runAsync} from '../domain/concurrency/runAsync';
 import {formatHexadecimal} from '../domain/text/formatHexadecimal';
 import {getDocumentFile, prepareDocumentFile} from './expoDocumentFiles';
-import type {FileReader, FileStore, FileWriter} from './fileStore';
+import type {DownloadOptions, FileReader, FileStore, FileWriter} from './fileStore';
 
 const deleteIfPresent = (entry: File | Directory) => {
   if (entry.exists) entry.delete();
@@ -32,6 +33,27 @@ const openWriter = (path: string): FileWriter => {
     append: (bytes) => runAsync(() => handle.writeBytes(bytes)),
     close: () => runAsync(() => handle.close()),
   };
+};
+
+// Not `File.downloadFileAsync`: on Android it gives up after 10 s without a byte, before the caller's own timeout.
+const downloadFile = async (url: string, path: string, {headers, signal, onProgress}: DownloadOptions) => {
+  // The system's HTTP cache would keep a second copy of each file, and serve a corrupt one again.
+  const response = await fetch(url, {headers: {'Cache-Control': 'no-store', ...headers}, credentials: 'omit', signal});
+  if (!response.ok || !response.body) {
+    throw new Error(`GET ${url} returned status ${response.status}`);
+  }
+  const bodyReader = response.body.getReader();
+  const writer = openWriter(path);
+  try {
+    let receivedByteCount = 0;
+    for (let chunk = await bodyReader.read(); !chunk.done; chunk = await bodyReader.read()) {
+      await writer.append(chunk.value);
+      receivedByteCount += chunk.value.length;
+      onProgress(receivedByteCount);
+    }
+  } finally {
+    await writer.close();
+  }
 };
 
 export const expoFileStore: FileStore = {
@@ -81,13 +103,5 @@ export const expoFileStore: FileStore = {
 
   clearCache: () => runAsync(() => Paths.cache.list().forEach(deleteIfPresent)),
 
-  // Android gives up after 10 s without a byte. `DownloadTask` waits longer, but may never settle once canceled.
-  downloadFile: async (url, path, {headers, signal, onProgress}) => {
-    await File.downloadFileAsync(url, prepareDocumentFile(path), {
-      headers,
-      signal,
-      idempotent: true,
-      onProgress: ({bytesWritten}) => onProgress(bytesWritten),
-    });
-  },
+  downloadFile,
 };

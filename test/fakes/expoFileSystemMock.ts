@@ -57,6 +57,8 @@ abstract class Entry {
 }
 
 export class Directory extends Entry {
+  static pickDirectoryAsync = jest.fn();
+
   create({intermediates = false, idempotent = false} = {}) {
     if (this.exists && idempotent) return;
     if (this.exists) throw new Error(`${this.uri} already exists`);
@@ -74,7 +76,6 @@ export class Directory extends Entry {
 }
 
 export class File extends Entry {
-  static downloadFileAsync = jest.fn();
   static pickFileAsync = jest.fn();
 
   get size() {
@@ -93,8 +94,9 @@ export class File extends Entry {
     return runAsync(() => Buffer.from(readBytes(this.uri)).toString());
   }
 
-  copy(destination: File, options?: {overwrite?: boolean}) {
-    return runAsync(() => createFile(destination.uri, readBytes(this.uri), options));
+  copy(destination: File | Directory, options?: {overwrite?: boolean}) {
+    const uri = destination instanceof Directory ? `${destination.uri}/${this.name}` : destination.uri;
+    return runAsync(() => createFile(uri, readBytes(this.uri), options));
   }
 
   async move(destination: File, options?: {overwrite?: boolean}) {
