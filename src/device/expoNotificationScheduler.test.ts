@@ -113,11 +113,11 @@ describe('scheduling', () => {
     expect(native.scheduleNotificationAsync.mock.lastCall[0].trigger.date).toBe(NOW + 2000);
   });
 
-  it.each([-60_000, 0, 999])('only removes the earlier notification for a date %i ms ahead', async (delayMs) => {
+  it.each([-60_000, 0, 999])('leaves the earlier notification alone for a date %i ms ahead', async (delayMs) => {
     await createExpoNotificationScheduler().schedule(buildNotification(delayMs));
 
     expect(native.scheduleNotificationAsync).not.toHaveBeenCalled();
-    expect(native.cancelScheduledNotificationAsync).toHaveBeenCalledWith('timer');
+    expect(native.cancelScheduledNotificationAsync).not.toHaveBeenCalled();
   });
 
   it('lists each scheduled or displayed id once', async () => {

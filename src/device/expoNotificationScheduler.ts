@@ -33,8 +33,8 @@ const requestPermission = async (channelName: string): Promise<NotificationPermi
 };
 
 const scheduleNotification = async ({id, title, body, date}: LocalNotification) => {
-  // iOS rejects a date that has passed by the time it reads it.
-  if (date.getTime() - Date.now() < SECOND_MS) return Notifications.cancelScheduledNotificationAsync(id);
+  // iOS rejects a date that has passed by the time it reads it. A notification already set for it stays.
+  if (date.getTime() - Date.now() < SECOND_MS) return;
   await Notifications.scheduleNotificationAsync({
     identifier: id,
     // iOS is silent without `sound`. `priority` serves the Android versions that have no channels.
