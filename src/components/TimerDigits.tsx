@@ -9,16 +9,25 @@ interface Props extends Omit<ComponentProps<typeof AppText>, 'children'> {
 
 const Countdown = ({timer, style, ...textProps}: Props) => {
   const [now, setNow] = useState(Date.now);
-  const remainingMs = Date.parse(timer.endsAt) - now;
-  const isTicking = timer.state === 'running' && remainingMs > 0;
+  const {state, endsAt} = timer;
   useEffect(() => {
-    if (!isTicking) {
-      return;
-    }
+    let timeout: ReturnType<typeof setTimeout>;
     // Wakes when the displayed second changes, so the digits neither drift nor skip.
-    const timeout = setTimeout(() => setNow(Date.now()), remainingMs % 1000 || 1000);
+    const scheduleTick = () => {
+      const remainingMs = Math.max(0, Date.parse(endsAt) - Date.now());
+      timeout = setTimeout(
+        () => {
+          setNow(Date.now());
+          scheduleTick();
+        },
+        remainingMs % 1000 || 1000,
+      );
+    };
+    if (state === 'running') {
+      scheduleTick();
+    }
     return () => clearTimeout(timeout);
-  }, [isTicking, remainingMs]);
+  }, [state, endsAt]);
 
   return (
     <AppText {...textProps} style={[styles.digits, style]}>

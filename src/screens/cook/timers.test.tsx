@@ -1,0 +1,191 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {Vibration} from 'react-native';
+import {advanceTime, openRecipe, pressButton, setAppState, settleApp} from '../../../test/appActions';
+import {FakeNotificationScheduler} from '../../../test/fakes/FakeNotificationScheduler';
+import {renderApp} from '../../../test/renderApp';
+
+const MINUTE_MS = 60_000;
+const START_TIMER = 'Start timer · 10 min';
+const RUNNING_TIMER = 'Timer running: Gboma dessi, step 2';
+const ALERT_TITLE = 'Time is up';
+
+const openTimedStep = async (options?: Parameters<typeof renderApp>[0]) => {
+  const app = await renderApp(options);
+  await openRecipe('Gboma dessi');
+  await pressButton('Start cooking');
+  await pressButton('Next');
+  return app;
+};
+
+const startTimer = async (options?: Parameters<typeof renderApp>[0]) => {
+  const app = await openTimedStep(options);
+  await pressButton(START_TIMER);
+  return app;
+};
+
+const startTimerWithoutPermission = () => {
+  const notifications = new FakeNotificationScheduler();
+  notifications.permissionAnswer = 'denied';
+  return startTimer({services: {notifications}});
+};
+
+const passMinutes = async (minutes: number) => {
+  await advanceTime(minutes * MINUTE_MS);
+  await settleApp();
+};
+
+const skipMinutes = (minutes: number) => jest.setSystemTime(Date.now() + minutes * MINUTE_MS);
+
+describe('a timer', () => {
+  it('asks for no permission before it starts', async () => {
+    const {notifications} = await openTimedStep();
+
+    expect(notifications.permissionRequestCount).toBe(0);
+  });
+
+  it('starts once on a double tap', async () => {
+    const {notifications} = await openTimedStep();
+    const startButton = screen.getByRole('button', {name: START_TIMER});
+
+    fireEvent.press(startButton);
+    fireEvent.press(startButton);
+    await settleApp();
+
+    expect(notifications.scheduled).toHaveLength(1);
+  });
+
+  it.each(['Pause', 'Cancel timer'])('has no notification after %s', async (buttonName) => {
+    const {notifications} = await startTimer();
+
+    await pressButton(buttonName);
+
+    expect(notifications.scheduled).toEqual([]);
+  });
+
+  it('resumes where it was paused', async () => {
+    await startTimer();
+    await passMinutes(4);
+    await pressButton('Pause');
+    await passMinutes(30);
+
+    await pressButton('Resume');
+
+    expect(screen.getByRole('timer')).toHaveTextContent('06:00');
+  });
+
+  it('moves its notification when a minute is added', async () => {
+    const {notifications} = await startTimer();
+
+    await pressButton('Add a minute');
+
+    expect(Math.round((Number(notifications.scheduled[0]?.date) - Date.now()) / MINUTE_MS)).toBe(11);
+  });
+
+  it('runs beside a timer of another recipe', async () => {
+    await startTimer();
+    await pressButton('Close');
+    await openRecipe('Pâte blanche');
+    await pressButton('Start cooking');
+    await pressButton('Next');
+
+    await pressButton('Start timer · 15 min');
+
+    expect(screen.getAllByRole('button', {name: /^Timer running/})).toHaveLength(2);
+  });
+
+  it('survives a restart, and opens its step from the tabs', async () => {
+    const {restartApp} = await startTimer();
+    await restartApp(() => skipMinutes(3));
+
+    await pressButton(RUNNING_TIMER);
+
+    expect(screen.getByRole('timer')).toHaveTextContent('07:00');
+  });
+
+  it('explains a refused permission', async () => {
+    await startTimerWithoutPermission();
+
+    expect(screen.getByText(/Without notifications/)).toBeOnTheScreen();
+  });
+
+  it('gets its notification once the permission is granted in the system settings', async () => {
+    const {notifications} = await startTimerWithoutPermission();
+    await setAppState('background');
+    notifications.permission = 'granted';
+
+    await setAppState('active');
+
+    expect(notifications.scheduled).toHaveLength(1);
+  });
+});
+
+describe('a timer that ends', () => {
+  it('shows, vibrates and speaks on another screen, even without permission', async () => {
+    const vibrate = jest.spyOn(Vibration, 'vibrate').mockClear();
+    const {speech} = await startTimerWithoutPermission();
+    await pressButton('Close');
+
+    await passMinutes(10);
+
+    expect(screen.getByRole('heading', {name: ALERT_TITLE})).toBeOnTheScreen();
+    expect(vibrate).toHaveBeenCalledTimes(1);
+    expect(speech.spokenTexts).toEqual(['Time is up. Gboma dessi, step 2']);
+  });
+
+  it('while the app is closed shows as done, silently', async () => {
+    const {restartApp, speech} = await startTimer();
+
+    await restartApp(() => skipMinutes(60));
+
+    expect(screen.getByRole('heading', {name: ALERT_TITLE})).toBeOnTheScreen();
+    expect(speech.spokenTexts).toEqual([]);
+  });
+
+  it('in the background keeps its notification on display', async () => {
+    const {notifications} = await startTimer();
+    await setAppState('background');
+
+    await passMinutes(10);
+
+    expect(await notifications.listIds()).toHaveLength(1);
+  });
+
+  it('can be started again once dismissed', async () => {
+    await startTimer();
+    await passMinutes(10);
+
+    await pressButton('Got it');
+
+    expect(screen.getByRole('button', {name: START_TIMER})).toBeOnTheScreen();
+  });
+
+  it('does not block the app when dismissing it fails', async () => {
+    const {failDatabaseWrites} = await startTimer();
+    await passMinutes(10);
+    failDatabaseWrites();
+
+    await pressButton('Got it');
+
+    expect(screen.queryByRole('heading', {name: ALERT_TITLE})).toBeNull();
+  });
+});
+
+describe('a tap on a notification', () => {
+  it('starts the app on the step of its timer', async () => {
+    const {notifications, restartApp} = await startTimer();
+    const [notificationId = ''] = await notifications.listIds();
+
+    await restartApp(() => notifications.tap(notificationId));
+
+    expect(screen.getByRole('heading', {name: 'Step 2 of 3'})).toBeOnTheScreen();
+  });
+
+  it('stays on the current screen when its timer is gone', async () => {
+    const {notifications} = await renderApp();
+
+    act(() => notifications.tap('deleted-timer'));
+    await settleApp();
+
+    expect(screen.getByText('What shall we cook?')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,34 @@
+import {openPreviewPage, type PreviewPage} from './openPreviewPage';
+
+let preview: PreviewPage;
+
+beforeEach(async () => {
+  preview = await openPreviewPage();
+});
+
+afterEach(() => preview.close());
+
+it('downloads the catalog, scales a recipe, keeps its timer across a reload and reaches Done', async () => {
+  const {page, consoleProblems} = preview;
+  const pressButton = (name: string | RegExp) => page.getByRole('button', {name}).first().click();
+
+  await pressButton(/^Gboma dessi,/);
+  await pressButton('Une personne de plus');
+  await pressButton('Une personne de plus');
+  await page.getByRole('checkbox', {name: '750 g feuilles de gboma'}).waitFor();
+  await pressButton('Commencer à cuisiner');
+  await pressButton('Suivant');
+  await pressButton(/^Lancer le minuteur/);
+  await page.getByRole('timer').waitFor();
+
+  await page.reload();
+  await pressButton(/^Minuteur en cours/);
+  const digits = await page.getByRole('timer').innerText();
+  await page.getByRole('timer').filter({hasNotText: digits}).waitFor();
+  while (await page.getByRole('button', {name: 'Suivant'}).isVisible()) {
+    await pressButton('Suivant');
+  }
+
+  expect(await page.getByRole('heading', {name: 'Terminé'}).isVisible()).toBe(true);
+  expect(consoleProblems).toEqual([]);
+});
