@@ -50,6 +50,8 @@ module.exports = defineConfig([
     languageOptions: {parserOptions: {projectService: true, tsconfigRootDir: __dirname}},
     rules: {
       '@typescript-eslint/no-non-null-assertion': 'error',
+      // Loaded on the first online search instead of at app start.
+      '@typescript-eslint/no-require-imports': ['error', {allow: ['^wtf_wikipedia$']}],
       '@typescript-eslint/switch-exhaustiveness-check': ['error', {considerDefaultExhaustiveForUnions: true}],
       // Redux Toolkit types the functions of its listener API, which are meant to be destructured, as methods.
       '@typescript-eslint/unbound-method': 'off',
