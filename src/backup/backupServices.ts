@@ -7,14 +7,14 @@ export interface BackupServices {
   files: FileStore;
 }
 
-export interface TransferOptions {
-  /** Stops the work before the next photo. */
-  signal: AbortSignal;
-  onProgress: (progress: {completedCount: number; totalCount: number}) => void;
-}
-
 export const EXPORT_DIRECTORY = `${TEMPORARY_DIRECTORY}/export`;
 export const RESTORE_DIRECTORY = `${TEMPORARY_DIRECTORY}/restore`;
 
 /** A canceled backup or restore cleans up after its screen has closed, which must end before the next task starts. */
 export const enqueueDataTask = createTaskQueue();
+
+/** The last backup, and a picked file that a killed app left behind. */
+export const deleteBackupFiles = async (files: FileStore): Promise<void> => {
+  await files.deleteDirectory(EXPORT_DIRECTORY);
+  await files.deleteDirectory(RESTORE_DIRECTORY);
+};

@@ -2,7 +2,7 @@ import {deleteUnusedImages} from '../catalogSync/catalogImages';
 import type {CatalogSyncServices} from '../catalogSync/syncServices';
 import {deletePersonalRows, purgeDeletedRows} from '../database/personalDataRepository';
 import {PHOTO_DIRECTORY, TEMPORARY_DIRECTORY} from '../device/fileStore';
-import {enqueueDataTask, EXPORT_DIRECTORY, RESTORE_DIRECTORY} from './backupServices';
+import {deleteBackupFiles, enqueueDataTask} from './backupServices';
 
 /** Calls `onRowsDeleted` once the records are gone, even if erasing their files then fails. */
 export const erasePersonalData = (services: CatalogSyncServices, onRowsDeleted: () => void): Promise<void> =>
@@ -13,8 +13,7 @@ export const erasePersonalData = (services: CatalogSyncServices, onRowsDeleted: 
     for (const path of await files.listFiles(TEMPORARY_DIRECTORY)) {
       await files.deleteFile(path);
     }
-    await files.deleteDirectory(EXPORT_DIRECTORY);
-    await files.deleteDirectory(RESTORE_DIRECTORY);
+    await deleteBackupFiles(files);
 
     await deletePersonalRows(database);
     onRowsDeleted();

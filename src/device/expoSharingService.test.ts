@@ -1,6 +1,6 @@
 import {shareAsync} from 'expo-sharing';
 import {Platform, Share} from 'react-native';
-import {bytesByUri, File, resetFileSystem} from '../../test/fakes/expoFileSystemMock';
+import {bytesByUri, Directory, File, resetFileSystem} from '../../test/fakes/expoFileSystemMock';
 import {expoSharingService} from './expoSharingService';
 
 jest.mock('expo-file-system', () => jest.requireActual('../../test/fakes/expoFileSystemMock'));
@@ -28,6 +28,26 @@ it('shares a file by its file URL', async () => {
   await expoSharingService.shareFile(BACKUP_PATH, options);
 
   expect(shareAsync).toHaveBeenCalledWith(BACKUP_URI, options);
+});
+
+it('copies a file into the picked directory, over an earlier copy', async () => {
+  bytesByUri.set(BACKUP_URI, Uint8Array.of(1)).set('file:///cache/backup.zip', Uint8Array.of(2));
+  Directory.pickDirectoryAsync.mockResolvedValue(new Directory('file:///cache'));
+
+  expect(await expoSharingService.saveFileToDirectory(BACKUP_PATH)).toBe('saved');
+  expect(bytesByUri.get('file:///cache/backup.zip')).toEqual(Uint8Array.of(1));
+});
+
+it.each(['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'])('reports %s as a canceled save', async (code) => {
+  Directory.pickDirectoryAsync.mockRejectedValue(Object.assign(new Error('Canceled'), {code}));
+
+  expect(await expoSharingService.saveFileToDirectory(BACKUP_PATH)).toBe('canceled');
+});
+
+it('rejects when the directory picker fails', async () => {
+  Directory.pickDirectoryAsync.mockRejectedValue(new Error('No activity found'));
+
+  await expect(expoSharingService.saveFileToDirectory(BACKUP_PATH)).rejects.toThrow('No activity found');
 });
 
 it('reports a canceled picker', async () => {

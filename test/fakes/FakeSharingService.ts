@@ -12,6 +12,8 @@ interface SharedFile {
 export class FakeSharingService implements SharingService {
   readonly sharedTexts: string[] = [];
   readonly sharedFiles: SharedFile[] = [];
+  readonly savedFiles: Pick<SharedFile, 'path' | 'bytes'>[] = [];
+  isDirectoryPickerCanceled = false;
   /** The content of the file that the user picks; `null` cancels the picker. */
   nextPickedFile: Uint8Array | null = null;
 
@@ -24,6 +26,12 @@ export class FakeSharingService implements SharingService {
 
   async shareFile(path: string, options: {mimeType: string; dialogTitle: string}) {
     this.sharedFiles.push({path, ...options, bytes: await this.files.readBytes(path)});
+  }
+
+  async saveFileToDirectory(path: string) {
+    if (this.isDirectoryPickerCanceled) return 'canceled';
+    this.savedFiles.push({path, bytes: await this.files.readBytes(path)});
+    return 'saved';
   }
 
   async pickFile(destinationPath: string, maxByteCount: number) {

@@ -1,3 +1,5 @@
+import type {PersonalRecords} from './personalRecords';
+
 export interface PersonalDataCounts {
   /** Own and imported recipes. */
   recipeCount: number;
@@ -8,3 +10,12 @@ export interface PersonalDataCounts {
   /** Lines that the user added to a shopping list. */
   shoppingItemCount: number;
 }
+
+export const countRecords = (records: PersonalRecords): PersonalDataCounts => ({
+  recipeCount: records.recipes.filter(({source}) => source !== 'catalog').length,
+  draftCount: records.drafts.length,
+  noteCount: records.notes.length,
+  favoriteCount: records.favorites.length,
+  planEntryCount: records.planEntries.length,
+  shoppingItemCount: records.shoppingItems.length,
+});

@@ -1,0 +1,31 @@
+import {MAX_ENTRIES_PER_SLOT, type PlanEntry} from '../plan/planEntry';
+
+const getSlotKey = ({date, slot}: PlanEntry) => `${date} ${slot}`;
+
+/** `planEntries` are the ones to add, after those of the phone. `skippedEntries` found their slot full. */
+export const mergePlanEntries = (phoneEntries: PlanEntry[], backupEntries: PlanEntry[]) => {
+  const entriesBySlot = new Map<string, PlanEntry[]>();
+  const getSlotEntries = (entry: PlanEntry) => entriesBySlot.get(getSlotKey(entry)) ?? [];
+  const addToSlot = (entry: PlanEntry) => entriesBySlot.set(getSlotKey(entry), [...getSlotEntries(entry), entry]);
+  phoneEntries.forEach(addToSlot);
+
+  // An id that the phone has is the same meal, even if it was moved or its recipe was edited since.
+  const phoneIds = new Set(phoneEntries.map(({id}) => id));
+  const newEntries = backupEntries.filter(({id}) => !phoneIds.has(id));
+  const planEntries: PlanEntry[] = [];
+  const skippedEntries: PlanEntry[] = [];
+  for (const entry of newEntries.sort((first, second) => first.position - second.position)) {
+    const slotEntries = getSlotEntries(entry);
+    if (slotEntries.some(({recipeId}) => recipeId === entry.recipeId)) {
+      continue;
+    }
+    if (slotEntries.length >= MAX_ENTRIES_PER_SLOT) {
+      skippedEntries.push(entry);
+      continue;
+    }
+    const addedEntry = {...entry, position: Math.max(entry.position, ...slotEntries.map(({position}) => position + 1))};
+    addToSlot(addedEntry);
+    planEntries.push(addedEntry);
+  }
+  return {planEntries, skippedEntries};
+};

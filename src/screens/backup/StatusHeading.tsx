@@ -1,0 +1,29 @@
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import type {IconName} from '../../components/Icon';
+import {IconDisc} from '../../components/IconDisc';
+import {spacing} from '../../styles/tokens';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  message: string;
+}
+
+/** Smaller than a `MessageBlock`, so that the list below it starts on the first screenful of a small phone. */
+export const StatusHeading = ({icon, title, message}: Props) => (
+  <View style={styles.heading}>
+    <IconDisc icon={icon} size={72} />
+    <AppText role="heading" aria-live="polite" variant="headlineMedium" style={styles.centered}>
+      {title}
+    </AppText>
+    <AppText color="onSurfaceVariant" style={styles.centered}>
+      {message}
+    </AppText>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  heading: {gap: spacing.sm, padding: spacing.sm},
+  centered: {textAlign: 'center'},
+});
