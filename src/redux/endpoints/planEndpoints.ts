@@ -1,3 +1,4 @@
+import {listCandidates} from '../../database/planCandidateRepository';
 import {
   addPlanEntry,
   copyPreviousWeek,
@@ -11,6 +12,7 @@ import {
 } from '../../database/planRepository';
 import {createId} from '../../device/createId';
 import type {DatedSlot, PlacementResult, PlanEntry, WeekPlan} from '../../domain/plan/planEntry';
+import type {Candidate} from '../../domain/plan/proposeMeals';
 import {baseApi, createQueryFn} from './baseApi';
 
 export const planApi = baseApi.injectEndpoints({
@@ -18,6 +20,10 @@ export const planApi = baseApi.injectEndpoints({
     getWeekPlan: builder.query<WeekPlan, string>({
       queryFn: createQueryFn(({database}, weekStart) => readWeekPlan(database, weekStart)),
       providesTags: ['Plan', 'Recipe'],
+    }),
+    getCandidates: builder.query<Candidate[], void>({
+      queryFn: createQueryFn(({database}) => listCandidates(database)),
+      providesTags: ['Recipe', 'Favorite'],
     }),
     addPlanEntry: builder.mutation<PlacementResult, NewPlanEntry>({
       queryFn: createQueryFn(({database}, entry) => addPlanEntry(database, entry)),
@@ -56,4 +62,4 @@ export const planApi = baseApi.injectEndpoints({
   }),
 });
 
-export const {useGetWeekPlanQuery, useFillEmptySlotsMutation} = planApi;
+export const {useGetWeekPlanQuery, useGetCandidatesQuery, useFillEmptySlotsMutation} = planApi;

@@ -1,0 +1,121 @@
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppBarAction} from '../../components/AppBar';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {MessageState} from '../../components/MessageState';
+import {ProgressBar} from '../../components/ProgressBar';
+import {QueryPlaceholder} from '../../components/QueryPlaceholder';
+import {Screen} from '../../components/Screen';
+import {formatWeekRange} from '../../domain/plan/formatDates';
+import {formatShoppingText} from '../../domain/sharing/formatShoppingText';
+import {mergeIngredients} from '../../domain/shopping/mergeIngredients';
+import {buildShoppingSections} from '../../domain/shopping/shoppingList';
+import {useLanguage} from '../../i18n/i18n';
+import type {StackScreenProps} from '../../navigation/routes';
+import {recipeApi} from '../../redux/endpoints/recipeEndpoints';
+import {useGetShoppingRecordsQuery} from '../../redux/endpoints/shoppingEndpoints';
+import {useAppDispatch} from '../../redux/hooks/storeHooks';
+import {useToday} from '../../redux/hooks/useToday';
+import {shareText} from '../../redux/thunks/deviceThunks';
+import {addShoppingItem} from '../../redux/thunks/shoppingThunks';
+import {spacing} from '../../styles/tokens';
+import {AddItemField} from './AddItemField';
+import {ShoppingLines} from './ShoppingLines';
+
+/** `sections` waits for the glossary too, or every line would first appear in the wrong aisle. */
+const useShoppingSections = (weekStart: string) => {
+  const language = useLanguage();
+  const recordsQuery = useGetShoppingRecordsQuery(weekStart);
+  const glossaryQuery = recipeApi.useGetGlossaryQuery();
+  const records = recordsQuery.currentData;
+  const glossary = glossaryQuery.data;
+  // The query keeps `ingredients` identical while they are equal, so checking a line does not merge them again.
+  const ingredients = records?.ingredients;
+  const mergedLines = useMemo(
+    () => ingredients && glossary && mergeIngredients(ingredients, glossary),
+    [ingredients, glossary],
+  );
+  const sections = useMemo(
+    () => mergedLines && records && buildShoppingSections(mergedLines, records, language),
+    [mergedLines, records, language],
+  );
+  return {sections, query: recordsQuery.isError ? recordsQuery : glossaryQuery};
+};
+
+export const ShoppingListScreen = ({route, navigation}: StackScreenProps<'ShoppingList'>) => {
+  const {t} = useTranslation();
+  const language = useLanguage();
+  const dispatch = useAppDispatch();
+  const {weekStart} = route.params;
+  const weekRange = formatWeekRange(weekStart, useToday(), language);
+  const {sections, query} = useShoppingSections(weekStart);
+  const [addedItemCount, setAddedItemCount] = useState(0);
+
+  const lines = sections?.flatMap((section) => section.lines) ?? [];
+  const checkedCount = lines.filter(({isChecked}) => isChecked).length;
+  const progressText = t('shopping.progress', {checkedCount, totalCount: lines.length});
+
+  const addItem = async (name: string) => {
+    const isAdded = await dispatch(addShoppingItem(weekStart, name));
+    if (isAdded) {
+      setAddedItemCount((count) => count + 1);
+    }
+    return isAdded;
+  };
+
+  const shareList = () => {
+    const text = formatShoppingText(sections ?? [], {
+      language,
+      title: `${t('shopping.title')} · ${weekRange}`,
+      getHeading: (sectionId) => t(`shopping.section.${sectionId}`),
+    });
+    void dispatch(shareText(text));
+  };
+
+  return (
+    <Screen
+      title={t('shopping.title')}
+      onBack={navigation.goBack}
+      avoidsKeyboard
+      actions={
+        checkedCount < lines.length && (
+          <AppBarAction icon="share-variant-outline" label={t('shopping.share')} onPress={shareList} />
+        )
+      }
+      footer={<AddItemField onSubmit={addItem} />}>
+      {!sections && <QueryPlaceholder query={query} />}
+      {sections?.length === 0 && (
+        <MessageState icon="basket-outline" title={t('shopping.emptyTitle')} message={t('shopping.emptyMessage')}>
+          <Button label={t('plan.planMeals')} icon="calendar-plus" onPress={navigation.goBack} />
+        </MessageState>
+      )}
+      {sections && sections.length > 0 && (
+        <>
+          <View style={styles.summary}>
+            <View style={styles.summaryTexts}>
+              <AppText variant="titleSmall">{weekRange}</AppText>
+              <AppText variant="bodySmall" color="onSurfaceVariant">
+                {progressText}
+              </AppText>
+            </View>
+            <ProgressBar label={progressText} value={checkedCount} maxValue={lines.length} />
+          </View>
+          <ShoppingLines weekStart={weekStart} sections={sections} addedItemCount={addedItemCount} />
+        </>
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  summary: {gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.xs},
+  summaryTexts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});
