@@ -32,11 +32,20 @@ export const recipeFormSchema = z.object({
       servedWith: z.array(z.string()),
     })
     .nullable(),
+  /** Set while the camera or gallery is open, so that a draft can claim its photo after Android has killed the app. */
+  isPickingPhoto: z.literal(true).optional(),
 });
 
 export type RecipeForm = z.infer<typeof recipeFormSchema>;
 export type IngredientRow = z.infer<typeof ingredientRowSchema>;
 export type StepRow = z.infer<typeof stepRowSchema>;
+
+export type TextFieldName = 'name' | 'prepMin' | 'cookMin' | 'servings' | 'description' | 'region';
+export type RowListName = 'ingredients' | 'steps';
+export type RowFieldName = Exclude<keyof IngredientRow | keyof StepRow, 'id'>;
+
+/** Identifies a field, or a whole list, for its error and its focus. */
+export type FieldKey = TextFieldName | RowListName | `${string}.${RowFieldName}`;
 
 /** Everything that the editor changes. */
 export interface EditorContent {

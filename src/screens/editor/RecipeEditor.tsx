@@ -1,0 +1,98 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, StyleSheet} from 'react-native';
+import {AppBarAction} from '../../components/AppBar';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {DiscardDraftDialog} from '../../components/DiscardDraftDialog';
+import {LeaveGuard} from '../../components/LeaveGuard';
+import {Screen} from '../../components/Screen';
+import type {StackScreenProps} from '../../navigation/routes';
+import {useEditorSelector} from './editorContext';
+import {EditorPage} from './EditorPage';
+import {selectHasDraft} from './editorStore';
+import {MainFields, OptionalFields} from './FormFields';
+import {IngredientList} from './IngredientList';
+import {PhotoField} from './PhotoField';
+import {StepList} from './StepList';
+import {useDraftAutosave, useWriteDraft} from './useDraftAutosave';
+import {useEditorExits} from './useEditorExits';
+
+// What changes with a keystroke is selected in these small components, so that the form around them does not render.
+
+const DraftGuard = () => {
+  const {t} = useTranslation();
+  const isActive = useEditorSelector(({content, storedContent}) => content !== storedContent);
+  const writeDraft = useWriteDraft();
+  useDraftAutosave();
+  return <LeaveGuard isActive={isActive} secureText={writeDraft} message={t('draft.writeFailed')} />;
+};
+
+const useIsPickingPhoto = () => useEditorSelector(({content}) => content.form.isPickingPhoto === true);
+
+const DiscardAction = ({hasSavedRecipe, onDiscard}: {hasSavedRecipe: boolean; onDiscard: () => void}) => {
+  const {t} = useTranslation();
+  const hasDraft = useEditorSelector(selectHasDraft);
+  const isPickingPhoto = useIsPickingPhoto();
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const openDialog = () => {
+    Keyboard.dismiss();
+    setIsDialogVisible(true);
+  };
+  return (
+    <>
+      {hasDraft && !isPickingPhoto && (
+        <AppBarAction icon="trash-can-outline" label={t('draft.discard')} onPress={openDialog} />
+      )}
+      {isDialogVisible && (
+        <DiscardDraftDialog
+          hasSavedRecipe={hasSavedRecipe}
+          onDiscard={onDiscard}
+          onClose={() => setIsDialogVisible(false)}
+        />
+      )}
+    </>
+  );
+};
+
+const SaveButton = ({onPress}: {onPress: () => void}) => {
+  const {t} = useTranslation();
+  const isPickingPhoto = useIsPickingPhoto();
+  return (
+    <Button label={t('common.save')} icon="check" disabled={isPickingPhoto} onPress={onPress} style={styles.save} />
+  );
+};
+
+interface Props {
+  hasSavedRecipe: boolean;
+  /** Whether the fields came from a draft. */
+  isResumed: boolean;
+  navigation: StackScreenProps<'RecipeEditor'>['navigation'];
+}
+
+export const RecipeEditor = ({hasSavedRecipe, isResumed, navigation}: Props) => {
+  const {t} = useTranslation();
+  const {saveRecipe, discardChanges} = useEditorExits(navigation);
+  return (
+    <Screen
+      title={t(hasSavedRecipe ? 'editor.editTitle' : 'editor.newTitle')}
+      onClose={navigation.goBack}
+      actions={<DiscardAction hasSavedRecipe={hasSavedRecipe} onDiscard={discardChanges} />}
+      avoidsKeyboard
+      footer={<SaveButton onPress={saveRecipe} />}>
+      <EditorPage>
+        {hasSavedRecipe && isResumed && <Banner icon="history" message={t('draft.restored')} />}
+        <PhotoField />
+        <MainFields />
+        <IngredientList />
+        <StepList />
+        <OptionalFields />
+      </EditorPage>
+      <DraftGuard />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  save: {flex: 1},
+});
