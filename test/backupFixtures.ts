@@ -75,7 +75,7 @@ export const SAMPLE_RECORDS = buildRecords({
   favorites: [{recipeId: 'gboma-dessi', createdAt: TIMESTAMP}],
   planEntries: [buildLunchEntry('own-recipe')],
   shoppingItems: [{id: 'item', weekStart: '2027-01-11', name: 'Savon', isChecked: true, createdAt: TIMESTAMP}],
-  shoppingChecks: [{weekStart: '2027-01-11', lineKey: 'mais', checkedAmounts: []}],
+  shoppingChecks: [{weekStart: '2027-01-11', lineKey: 'mais', checkedAmounts: {tongolo: 2}}],
 });
 
 /** A phone that holds `records`. Each photo's content is `photoText` followed by its path. */

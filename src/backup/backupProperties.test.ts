@@ -77,7 +77,7 @@ const recordsArbitrary = fc
         isChecked,
         createdAt: TIMESTAMP,
       })),
-      shoppingChecks: owners.map(({recipeId: lineKey}) => ({weekStart, lineKey, checkedAmounts: []})),
+      shoppingChecks: owners.map(({recipeId: lineKey}) => ({weekStart, lineKey, checkedAmounts: {g: 1 / 3}})),
     });
   });
 

@@ -43,7 +43,7 @@ export const createPhotoRestorer = ({database, files}: BackupServices, archive: 
     const fileName = entry.name.slice(entry.name.lastIndexOf('/') + 1);
     for (let copyNumber = 1; ; copyNumber += 1) {
       const path = `${directory}/${copyNumber === 1 ? '' : `${copyNumber}-`}${fileName}`;
-      // Two own recipes never share a file, because each takes its photo with it when deleted.
+      // Even when its file is gone: writing there would change the photo of a recipe on the phone.
       if (!isCatalogPicture && reservedPaths.has(path)) {
         continue;
       }

@@ -1,4 +1,5 @@
 import type {PersonalRecords} from '../domain/backup/personalRecords';
+import type {ShoppingItem} from '../domain/shopping/shoppingList';
 import {listDrafts, upsertDrafts} from './draftRepository';
 import {insertRows} from './insertRows';
 import {findRecipes} from './recipeRepository';
@@ -16,7 +17,6 @@ const COLUMNS = {
   shoppingChecks: ['weekStart', 'lineKey', 'checkedAmounts'],
 } as const;
 
-type ShoppingItem = PersonalRecords['shoppingItems'][number];
 type ShoppingCheck = PersonalRecords['shoppingChecks'][number];
 
 // rowid breaks the ties of several lists, so a restore inserts the rows in the same order.

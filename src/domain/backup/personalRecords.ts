@@ -101,7 +101,11 @@ const shoppingItemSchema = z.object({
   createdAt: timestampSchema,
 });
 
-const shoppingCheckSchema = z.object({weekStart: z.iso.date(), lineKey: z.string(), checkedAmounts: z.json()});
+const shoppingCheckSchema = z.object({
+  weekStart: z.iso.date(),
+  lineKey: z.string(),
+  checkedAmounts: z.record(z.string(), z.number()),
+});
 
 export const personalRecordsSchema = z.object({
   /** Own and imported recipes, and the catalog recipes that the other records refer to. */

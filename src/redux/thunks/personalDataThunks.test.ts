@@ -37,7 +37,7 @@ const createFixture = async () => {
     PRAGMA wal_checkpoint;
     INSERT INTO drafts VALUES ('new', NULL, '{"name":"Brouillon"}', '2027-01-01');
     INSERT INTO shoppingItems VALUES ('item', '2027-01-04', 'Savon', 0, '2027-01-01');
-    INSERT INTO shoppingChecks VALUES ('2027-01-04', 'crevette', '[]');
+    INSERT INTO shoppingChecks VALUES ('2027-01-04', 'crevette', '{}');
   `);
   await Promise.all(STORED_PATHS.map((storedPath) => files.writeBytes(storedPath, Uint8Array.of(1))));
   const store = createStore(services, {...DEFAULT_SETTINGS, householdSize: 7});
