@@ -12,7 +12,7 @@ import {createZipWriter} from './zip/zipWriter';
 
 export interface ExportedBackup {
   status: 'exported';
-  /** Stays until the next backup or launch: Android's share sheet returns before the recipient has read it. */
+  /** Stays until `deleteBackupFiles`: Android's share sheet returns before the recipient has read it. */
   path: string;
   fileName: string;
   byteCount: number;

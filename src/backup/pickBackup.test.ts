@@ -128,6 +128,7 @@ it.each<[string, () => Uint8Array]>([
       })),
   ],
   ['with backslashes', () => rezipFile(file, (entries) => renameEntries(entries, (name) => name.replace('/', '\\')))],
+  ['with a time zone offset', () => replaceJson(/T00:00:00.000Z/g, 'T01:00:00+01:00')],
   ['with a byte order mark', () => replaceJson(/^/, '\ufeff')],
 ])('restores a backup that was zipped again %s', async (_description, buildFile) => {
   const phone = await createPhone();

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import {parseSettings, type Settings} from '../settings/settings';
 import {assertWithinBackupLimit, BackupError} from './backupError';
-import {listRecordPhotoPaths, personalRecordsSchema, type PersonalRecords} from './personalRecords';
+import {listRecordPhotoPaths, personalRecordsSchema, timestampSchema, type PersonalRecords} from './personalRecords';
 
 export const CONTENT_ENTRY_NAME = 'wadunu-backup.json';
 export const BACKUP_MIME_TYPE = 'application/zip';
@@ -15,7 +15,7 @@ const formatSchema = z.object({format: z.literal(FORMAT_NAME)});
 const versionSchema = z.object({version: z.int().positive()});
 const recipeListsSchema = z.object({recipes: z.array(z.unknown()), drafts: z.array(z.unknown())});
 const contentSchema = personalRecordsSchema.extend({
-  createdAt: z.iso.datetime(),
+  createdAt: timestampSchema,
   settings: z.looseObject({}).transform(parseSettings),
 });
 

@@ -22,9 +22,11 @@ const isWithinLength = (text: string, maxLength: number) =>
 const createUniqueListSchema = <Item>(itemSchema: z.ZodType<Item>, getKey: (item: Item) => string) =>
   z.array(itemSchema).refine((items) => new Set(items.map(getKey)).size === items.length, 'Keys must be unique');
 
+/** Converted to UTC, because lists sort timestamps as text. */
+export const timestampSchema = z.iso.datetime({offset: true}).transform((text) => new Date(text).toISOString());
+
 const textSchema = z.string().min(1);
 const optionalTextSchema = z.string().nullable();
-const timestampSchema = z.iso.datetime();
 const quantitySchema = z.number().nonnegative().nullable();
 const servingsSchema = createIntegerSchema(SERVINGS_RANGE);
 

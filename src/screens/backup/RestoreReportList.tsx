@@ -3,12 +3,14 @@ import {SectionList, StyleSheet, View} from 'react-native';
 import type {RestoreReport} from '../../backup/restoreBackup';
 import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {IconButton} from '../../components/IconButton';
 import {MAX_NOTE_LENGTH} from '../../domain/note/note';
 import {MAX_ENTRIES_PER_SLOT} from '../../domain/plan/planEntry';
 import {useLanguage} from '../../i18n/i18n';
 import {useAppDispatch} from '../../redux/hooks/storeHooks';
+import type {RestoredBackup} from '../../redux/thunks/backupThunks';
 import {shareText} from '../../redux/thunks/deviceThunks';
 import {spacing} from '../../styles/tokens';
 import {DataSummary} from './DataSummary';
@@ -59,13 +61,12 @@ const ReportCard = ({recipeName, meal, noteText}: ReportItem) => {
   );
 };
 
-export const RestoreReportList = ({
-  report,
-  hasChangedSettings,
-}: {
-  report: RestoreReport;
-  hasChangedSettings: boolean;
-}) => {
+interface Props {
+  restoredBackup: RestoredBackup;
+  onFinish: () => void;
+}
+
+export const RestoreReportList = ({restoredBackup: {report, hasChangedSettings}, onFinish}: Props) => {
   const {t} = useTranslation();
   const sections: ReportSection[] = [
     {
@@ -85,7 +86,8 @@ export const RestoreReportList = ({
     },
   ].filter(({data}) => data.length > 0);
   const hasAdditions = hasChangedSettings || Object.values(report.addedCounts).some((count) => count > 0);
-  const unchangedKey = sections.length > 0 ? 'restore.nothingAdded' : 'restore.alreadyRestored';
+  const hasSkippedEntries = report.oversizeNotes.length + report.skippedPlanEntries.length > 0;
+  const completeKey = hasAdditions ? 'restore.doneMessage' : 'restore.alreadyRestored';
 
   return (
     <SectionList
@@ -97,7 +99,7 @@ export const RestoreReportList = ({
           <StatusHeading
             icon="check"
             title={t('restore.doneTitle')}
-            message={t(hasAdditions ? 'restore.doneMessage' : unchangedKey)}
+            message={t(hasSkippedEntries ? 'restore.partlyRestored' : completeKey)}
           />
           {hasAdditions && (
             <DataSummary title={t('restore.added')} counts={report.addedCounts} includesSettings={hasChangedSettings} />
@@ -113,6 +115,8 @@ export const RestoreReportList = ({
           )}
         </View>
       }
+      // Not pinned: it would sit where Restore was, and a double tap would close the report unread.
+      ListFooterComponent={<Button label={t('restore.finish')} onPress={onFinish} style={styles.finishButton} />}
       renderSectionHeader={({section}) => (
         <View style={styles.sectionHeader}>
           <AppText role="heading" variant="headlineSmall">
@@ -133,5 +137,6 @@ const styles = StyleSheet.create({
   card: {gap: spacing.xs, marginTop: spacing.sm, padding: spacing.lg},
   cardHeader: {flexDirection: 'row', alignItems: 'center', gap: spacing.lg},
   recipeName: {flex: 1},
+  finishButton: {marginTop: spacing.xl},
   shareButton: {margin: -spacing.md},
 });

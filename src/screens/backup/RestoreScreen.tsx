@@ -91,8 +91,8 @@ export const RestoreScreen = ({navigation}: StackScreenProps<'Restore'>) => {
       );
     case 'restored':
       return (
-        <Screen {...frameProps} footer={renderButton(t('restore.finish'), () => navigation.goBack())}>
-          <RestoreReportList report={stage.report} hasChangedSettings={stage.hasChangedSettings} />
+        <Screen {...frameProps}>
+          <RestoreReportList restoredBackup={stage} onFinish={() => navigation.goBack()} />
         </Screen>
       );
   }
