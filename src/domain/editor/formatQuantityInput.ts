@@ -2,10 +2,6 @@ import type {Language} from '../language/language';
 import {parseQuantity} from '../parsing/parseQuantity';
 import type {Amount} from '../quantity/amount';
 
-const SEPARATORS: Record<Language, {decimal: string; range: string}> = {
-  fr: {decimal: ',', range: ' à '},
-  en: {decimal: '.', range: '-'},
-};
 const DENOMINATORS = Array.from({length: 98}, (_, index) => index + 2);
 
 const listFractionTexts = (quantity: number): string[] => {
@@ -39,5 +35,5 @@ const formatExactNumber = (quantity: number, unit: string | null): string => {
 export const formatQuantityInput = ({quantity, quantityMax, unit}: Amount, language: Language): string =>
   [quantity, quantityMax]
     .filter((value) => value !== null)
-    .map((value) => formatExactNumber(value, unit).replace('.', SEPARATORS[language].decimal))
-    .join(SEPARATORS[language].range);
+    .map((value) => formatExactNumber(value, unit).replace('.', language === 'fr' ? ',' : '.'))
+    .join('-');

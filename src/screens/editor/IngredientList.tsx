@@ -101,9 +101,9 @@ export const IngredientList = () => {
 };
 
 const styles = StyleSheet.create({
-  list: {gap: spacing.sm},
+  list: {gap: spacing.md},
   row: {flexDirection: 'row', alignItems: 'flex-start'},
-  inputs: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},
+  inputs: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: 2},
   narrowInput: {paddingHorizontal: 10},
   removeButton: {marginTop: spacing.sm, marginRight: -spacing.md},
 });

@@ -72,7 +72,7 @@ interface Props {
 
 export const RecipeEditor = ({hasSavedRecipe, isResumed, navigation}: Props) => {
   const {t} = useTranslation();
-  const {saveRecipe, discardChanges} = useEditorExits(navigation);
+  const {saveRecipe, discardChanges} = useEditorExits(navigation, hasSavedRecipe);
   return (
     <Screen
       title={t(hasSavedRecipe ? 'editor.editTitle' : 'editor.newTitle')}

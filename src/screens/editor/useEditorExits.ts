@@ -13,7 +13,7 @@ import {useWriteDraft} from './useDraftAutosave';
 const {saveOwnRecipe, discardDraft} = ownRecipeApi.endpoints;
 
 /** The ways out of the editor: Save, Discard, and Back, which keeps the draft. */
-export const useEditorExits = (navigation: StackScreenProps<'RecipeEditor'>['navigation']) => {
+export const useEditorExits = (navigation: StackScreenProps<'RecipeEditor'>['navigation'], hasSavedRecipe: boolean) => {
   const dispatch = useAppDispatch();
   const store = useEditorStore();
   const writeDraft = useWriteDraft();
@@ -49,15 +49,6 @@ export const useEditorExits = (navigation: StackScreenProps<'RecipeEditor'>['nav
     }
   };
 
-  const openSavedRecipe = (recipeId: string) => {
-    const previousRoute = navigation.getState().routes.at(-2);
-    if (previousRoute?.params && 'recipeId' in previousRoute.params && previousRoute.params.recipeId === recipeId) {
-      navigation.goBack();
-    } else {
-      navigation.replace('Recipe', {recipeId});
-    }
-  };
-
   const saveRecipe = () => {
     Keyboard.dismiss();
     const {recipeId, content} = store.getState();
@@ -68,7 +59,8 @@ export const useEditorExits = (navigation: StackScreenProps<'RecipeEditor'>['nav
     }
     void finishEditing(
       () => dispatch(saveOwnRecipe.initiate(result.recipe, {track: false})),
-      () => openSavedRecipe(recipeId),
+      // A saved recipe is edited from its own screen, which is just below.
+      () => (hasSavedRecipe ? navigation.goBack() : navigation.replace('Recipe', {recipeId})),
     );
   };
 

@@ -89,6 +89,6 @@ export const OnlineSearchScreen = ({navigation}: StackScreenProps<'OnlineSearch'
 
 const styles = StyleSheet.create({
   searchRow: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, padding: spacing.lg},
-  field: {flexBasis: 236, flexGrow: 100},
+  field: {flexBasis: 200, flexGrow: 100},
   submit: {flexGrow: 1},
 });
