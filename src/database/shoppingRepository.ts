@@ -8,33 +8,30 @@ export interface LineCheckChange extends ShoppingCheck {
   isChecked: boolean;
 }
 
-/** One statement that returns one value, since statements and rows each cost native calls. */
+/** One statement that returns one row, since statements and rows each cost native calls. */
 export const readShoppingRecords = async (executor: SqlExecutor, weekStart: string): Promise<ShoppingRecords> => {
-  const row = await executor.getFirst<{records: string}>(
-    `SELECT json_object(
-       'ingredients', (
-         SELECT json_group_array(json_object(
-           'name', ingredients.name, 'quantity', quantity, 'quantityMax', quantityMax, 'unit', unit,
-           'recipeName', recipes.name, 'recipeServings', recipes.servings, 'plannedServings', planEntries.servings
-         ) ORDER BY ${PLAN_ORDER}, ingredients.position)
-         FROM planEntries
-         JOIN recipes ON recipes.id = planEntries.recipeId
-         JOIN ingredients ON ingredients.recipeId = planEntries.recipeId
-         WHERE date BETWEEN $weekStart AND $weekEnd),
-       'checks', (
-         SELECT json_group_array(json_object('lineKey', lineKey, 'totals', json(checkedAmounts)))
-         FROM shoppingChecks WHERE weekStart = $weekStart),
-       'items', (
-         SELECT json_group_array(json_object(
-           'id', id, 'weekStart', weekStart, 'name', name, 'createdAt', createdAt,
-           'isChecked', json(iif(isChecked, 'true', 'false'))
-         ) ORDER BY createdAt DESC, rowid DESC)
-         FROM shoppingItems WHERE weekStart = $weekStart)
-     ) AS records`,
+  const row = await executor.getFirst<Record<keyof ShoppingRecords, string>>(
+    `SELECT
+       (SELECT json_group_array(json_object(
+          'name', ingredients.name, 'quantity', quantity, 'quantityMax', quantityMax, 'unit', unit,
+          'recipeName', recipes.name, 'recipeServings', recipes.servings, 'plannedServings', planEntries.servings
+        ) ORDER BY ${PLAN_ORDER}, ingredients.position)
+        FROM planEntries
+        JOIN recipes ON recipes.id = planEntries.recipeId
+        JOIN ingredients ON ingredients.recipeId = planEntries.recipeId
+        WHERE date BETWEEN $weekStart AND $weekEnd) AS ingredients,
+       (SELECT json_group_array(json_object('lineKey', lineKey, 'totals', json(checkedAmounts)))
+        FROM shoppingChecks WHERE weekStart = $weekStart) AS checks,
+       (SELECT json_group_array(json_object(
+          'id', id, 'weekStart', weekStart, 'name', name, 'createdAt', createdAt,
+          'isChecked', json(iif(isChecked, 'true', 'false'))
+        ) ORDER BY createdAt DESC, rowid DESC)
+        FROM shoppingItems WHERE weekStart = $weekStart) AS items`,
     {$weekStart: weekStart, $weekEnd: getWeekEnd(weekStart)},
   );
-  // A SELECT without FROM always has one row.
-  return JSON.parse((row as {records: string}).records) as ShoppingRecords;
+  const parseColumn = <Column extends keyof ShoppingRecords>(column: Column) =>
+    JSON.parse(row?.[column] ?? '[]') as ShoppingRecords[Column];
+  return {ingredients: parseColumn('ingredients'), checks: parseColumn('checks'), items: parseColumn('items')};
 };
 
 export const setLineChecked = async (
