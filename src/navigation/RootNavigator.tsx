@@ -6,11 +6,21 @@ import {useTranslation} from 'react-i18next';
 import type {RecipeTimer} from '../domain/timer/timer';
 import {useAppDispatch} from '../redux/hooks/storeHooks';
 import {subscribeToTimerNotificationTaps} from '../redux/thunks/timerThunks';
+import {BackupScreen} from '../screens/backup/BackupScreen';
+import {RestoreScreen} from '../screens/backup/RestoreScreen';
 import {CookScreen} from '../screens/cook/CookScreen';
+import {RecipeEditorScreen} from '../screens/editor/RecipeEditorScreen';
 import {NoteScreen} from '../screens/note/NoteScreen';
+import {OnlineSearchScreen} from '../screens/onlineSearch/OnlineSearchScreen';
 import {GlobalSnackbar} from '../screens/overlays/GlobalSnackbar';
 import {TimerAlert} from '../screens/overlays/TimerAlert';
+import {PasteRecipeScreen} from '../screens/paste/PasteRecipeScreen';
+import {WeekProposalScreen} from '../screens/planner/WeekProposalScreen';
 import {RecipeScreen} from '../screens/recipe/RecipeScreen';
+import {RecipePickerScreen} from '../screens/search/RecipePickerScreen';
+import {AboutScreen} from '../screens/settings/AboutScreen';
+import {SettingsScreen} from '../screens/settings/SettingsScreen';
+import {ShoppingListScreen} from '../screens/shopping/ShoppingListScreen';
 import {WelcomeScreen} from '../screens/welcome/WelcomeScreen';
 import {useAppTheme} from '../styles/theme';
 import {createTimerStepAction, type StackParams} from './routes';
@@ -63,6 +73,16 @@ export const RootNavigator = ({isFirstLaunch}: {isFirstLaunch: boolean}) => {
           options={{gestureEnabled: false}}
         />
         <Stack.Screen name="Note" component={NoteScreen} />
+        <Stack.Screen name="RecipePicker" component={RecipePickerScreen} />
+        <Stack.Screen name="WeekProposal" component={WeekProposalScreen} />
+        <Stack.Screen name="ShoppingList" component={ShoppingListScreen} />
+        <Stack.Screen name="RecipeEditor" component={RecipeEditorScreen} />
+        <Stack.Screen name="PasteRecipe" component={PasteRecipeScreen} />
+        <Stack.Screen name="OnlineSearch" component={OnlineSearchScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="Restore" component={RestoreScreen} />
       </Stack.Navigator>
       <TimerAlert onOpenStep={openTimerStep} />
       <GlobalSnackbar />

@@ -12,7 +12,10 @@ import {createTimerStepAction, type TabParams} from './routes';
 
 const TAB_ICONS: Record<keyof TabParams, {selected: IconName; unselected: IconName}> = {
   Home: {selected: 'home-variant', unselected: 'home-variant-outline'},
+  Search: {selected: 'magnify', unselected: 'magnify'},
   Favorites: {selected: 'heart', unselected: 'heart-outline'},
+  Planner: {selected: 'calendar-text', unselected: 'calendar-text-outline'},
+  MyRecipes: {selected: 'notebook', unselected: 'notebook-outline'},
 };
 
 /** The tabs, under the strip of running timers. */

@@ -1,11 +1,18 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import {CommonActions, type CompositeScreenProps, type NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {MealSlot} from '../domain/plan/planEntry';
+import type {Category} from '../domain/recipe/recipe';
 import type {RecipeTimer} from '../domain/timer/timer';
 
 export type TabParams = {
   Home: undefined;
+  /** `category` replaces the current search with that category's recipes. */
+  Search: {category?: Category} | undefined;
   Favorites: undefined;
+  /** `weekStart` is the Monday of a week to show. */
+  Planner: {weekStart?: string} | undefined;
+  MyRecipes: undefined;
 };
 
 export type StackParams = {
@@ -16,6 +23,17 @@ export type StackParams = {
   /** A `stepIndex` equal to the step count is the Done page. */
   Cook: {recipeId: string; servings: number; stepIndex: number};
   Note: {recipeId: string};
+  RecipePicker: {date: string; slot: MealSlot};
+  WeekProposal: {weekStart: string};
+  ShoppingList: {weekStart: string};
+  /** The id of a draft, of an own recipe, or of neither for a new recipe. */
+  RecipeEditor: {recipeId: string};
+  PasteRecipe: undefined;
+  OnlineSearch: undefined;
+  Settings: undefined;
+  About: undefined;
+  Backup: undefined;
+  Restore: undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

@@ -1,6 +1,6 @@
-import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {FlatList, StyleSheet, View} from 'react-native';
+import {Button} from '../../components/Button';
 import {FavoriteButton} from '../../components/FavoriteButton';
 import {MessageState} from '../../components/MessageState';
 import {QueryPlaceholder} from '../../components/QueryPlaceholder';
@@ -32,19 +32,21 @@ export const FavoritesScreen = ({navigation}: TabScreenProps<'Favorites'>) => {
     }
     if (favorites.length === 0) {
       return (
-        <MessageState icon="heart-outline" title={t('favorites.emptyTitle')} message={t('favorites.emptyMessage')} />
+        <MessageState icon="heart-outline" title={t('favorites.emptyTitle')} message={t('favorites.emptyMessage')}>
+          <Button icon="magnify" label={t('favorites.findRecipe')} onPress={() => navigation.navigate('Search')} />
+        </MessageState>
       );
     }
     return (
-      <FlashList
+      <FlatList
         data={favorites}
         numColumns={2}
         keyExtractor={({id}) => id}
         renderItem={({item}) => (
           <FavoriteTile recipe={item} onPress={(recipeId) => navigation.navigate('Recipe', {recipeId})} />
         )}
-        // By default the list would hold its position and leave a new favorite above the top edge.
-        maintainVisibleContentPosition={{disabled: true}}
+        initialNumToRender={4}
+        windowSize={5}
         contentContainerStyle={styles.grid}
       />
     );
@@ -57,5 +59,5 @@ const CELL_PADDING = spacing.md / 2;
 
 const styles = StyleSheet.create({
   grid: {padding: spacing.lg - CELL_PADDING},
-  cell: {padding: CELL_PADDING},
+  cell: {width: '50%', padding: CELL_PADDING},
 });

@@ -2,6 +2,7 @@ import {useScrollToTop} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
+import {AppBarAction} from '../../components/AppBar';
 import {QueryPlaceholder} from '../../components/QueryPlaceholder';
 import {Screen} from '../../components/Screen';
 import {HOME_CATEGORIES} from '../../domain/recipe/recipe';
@@ -11,6 +12,7 @@ import {spacing} from '../../styles/tokens';
 import {CatalogStatus} from './CatalogStatus';
 import {CategoryRow} from './CategoryRow';
 import {SuggestionSection} from './SuggestionSection';
+import {TodayMeals} from './TodayMeals';
 
 export const HomeScreen = ({navigation}: TabScreenProps<'Home'>) => {
   const {t} = useTranslation();
@@ -21,13 +23,27 @@ export const HomeScreen = ({navigation}: TabScreenProps<'Home'>) => {
   const openRecipe = (recipeId: string) => navigation.navigate('Recipe', {recipeId});
 
   return (
-    <Screen title={t('app.name')}>
+    <Screen
+      title={t('app.name')}
+      actions={
+        <AppBarAction
+          icon="cog-outline"
+          label={t('home.openSettings')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }>
       {mainCourses ? (
         <ScrollView ref={scrollRef} contentContainerStyle={styles.page}>
           <CatalogStatus />
           {mainCourses.length > 0 && <SuggestionSection mainCourses={mainCourses} onRecipePress={openRecipe} />}
+          <TodayMeals navigation={navigation} />
           {HOME_CATEGORIES.map((category) => (
-            <CategoryRow key={category} category={category} onRecipePress={openRecipe} />
+            <CategoryRow
+              key={category}
+              category={category}
+              onRecipePress={openRecipe}
+              onSeeAll={() => navigation.navigate('Search', {category})}
+            />
           ))}
         </ScrollView>
       ) : (

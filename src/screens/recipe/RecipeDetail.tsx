@@ -19,6 +19,9 @@ import {useSetting} from '../../redux/hooks/storeHooks';
 import {useFavorite} from '../../redux/hooks/useFavorite';
 import {useIngredientLines} from '../../redux/hooks/useIngredientLines';
 import {spacing} from '../../styles/tokens';
+import {AddToPlanButton} from './AddToPlanButton';
+import {RecipeActions} from './RecipeActions';
+import {RecipeCredit} from './RecipeCredit';
 import {RecipeIntroduction} from './RecipeIntroduction';
 import {StepList} from './StepList';
 
@@ -54,13 +57,17 @@ export const RecipeDetail = ({recipe, plannedServings, navigation}: Props) => {
     <Screen
       title={isNameScrolledOut ? recipe.name : ''}
       onBack={navigation.goBack}
+      actions={<RecipeActions recipe={recipe} servings={servings} navigation={navigation} />}
       footer={
-        <Button
-          icon="chef-hat"
-          label={t('recipe.startCooking')}
-          onPress={() => navigation.navigate('Cook', {recipeId, servings, stepIndex: 0})}
-          style={styles.cookButton}
-        />
+        <>
+          <AddToPlanButton recipe={recipe} servings={servings} navigation={navigation} />
+          <Button
+            icon="chef-hat"
+            label={t('recipe.startCooking')}
+            onPress={() => navigation.navigate('Cook', {recipeId, servings, stepIndex: 0})}
+            style={styles.cookButton}
+          />
+        </>
       }>
       <ScrollView
         onScroll={({nativeEvent}) => setIsNameScrolledOut(nativeEvent.contentOffset.y > pictureHeight + NAME_OFFSET)}
@@ -82,6 +89,7 @@ export const RecipeDetail = ({recipe, plannedServings, navigation}: Props) => {
             <Button variant="outlined" icon="note-plus-outline" label={t('note.add')} onPress={openNoteEditor} />
           )}
           <StepList steps={recipe.steps} />
+          {recipe.originUrl !== null && <RecipeCredit originUrl={recipe.originUrl} />}
           {accompaniments.length > 0 && (
             <View>
               <SectionHeader title={t('recipe.servedWith')} />

@@ -65,7 +65,21 @@ export const WelcomeScreen = ({navigation}: StackScreenProps<'Welcome'>) => {
               onPress={() => navigation.replace('Tabs')}
             />
           ) : (
-            <Button variant="text" label={t('welcome.continueWithoutCatalog')} onPress={() => enterWithoutCatalog()} />
+            <View style={styles.skipActions}>
+              {failureReason && (
+                <Button
+                  variant="outlined"
+                  icon="notebook-outline"
+                  label={t('welcome.openMyRecipes')}
+                  onPress={() => enterWithoutCatalog({screen: 'MyRecipes'})}
+                />
+              )}
+              <Button
+                variant="text"
+                label={t('welcome.continueWithoutCatalog')}
+                onPress={() => enterWithoutCatalog()}
+              />
+            </View>
           )}
         </View>
       </View>
@@ -77,6 +91,7 @@ const styles = StyleSheet.create({
   page: {flexGrow: 1},
   mosaic: {flexGrow: 1, minHeight: 120},
   content: {gap: spacing.xs, paddingHorizontal: spacing.xl, paddingTop: spacing.lg},
+  skipActions: {gap: spacing.xs},
   centered: {textAlign: 'center'},
   status: {minHeight: 148, gap: spacing.md, marginTop: spacing.xl},
 });
