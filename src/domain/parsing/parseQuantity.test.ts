@@ -25,6 +25,10 @@ describe('parseQuantity', () => {
     expect(parseQuantity(text, '')).toEqual({status: 'parsed', quantity: 2, quantityMax: 3});
   });
 
+  it.each(['1/2 à 1', '½ à 1', 'un demi à un'])('reads the range %p, which starts with a fraction', (text) => {
+    expect(parseQuantity(text, '')).toEqual({status: 'parsed', quantity: 0.5, quantityMax: 1});
+  });
+
   it.each(['', '  ', '\u200b'])('reports %j as empty', (text) => {
     expect(parseQuantity(text, 'g')).toEqual({status: 'empty'});
   });

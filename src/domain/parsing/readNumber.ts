@@ -48,11 +48,13 @@ const DENOMINATORS = new Map(
 
 const WORD = buildAlternation(...WORD_VALUES.keys());
 const TENS_WORD = buildAlternation('dix vingt trente quarante cinquante soixante twenty thirty forty fifty');
-const ARTICLE = "(?:(?: of| de)? (?:an?|une?)\\b| d'une?\\b)?";
 const FRACTION_CHARACTER = `[${Object.keys(FRACTION_CHARACTERS).join('')}]`;
 
 /** Matches wherever a number may start, for callers that search a sentence. */
 export const NUMBER_START = `\\b\\d|${FRACTION_CHARACTER}|\\b(?:${WORD}|demie?|half|quarter)\\b`;
+
+// Folded, the "à" of a range ("1/2 à 1") reads like the article of "1/2 a lemon": only a number follows the first.
+const ARTICLE = `(?:(?: of| de)? (?:an?|une?)\\b(?! ?(?:${NUMBER_START}))| d'une?\\b)?`;
 
 const getCount = (text = '1'): number => WORD_VALUES.get(text) ?? Number(text);
 const getWholePart = (text = '0'): number => Number(text);
