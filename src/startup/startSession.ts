@@ -1,4 +1,5 @@
 import {loadAsync} from 'expo-font';
+import {deleteLeftoverFiles} from '../backup/deleteLeftoverFiles';
 import {ICON_FONT_ASSETS} from '../components/Icon';
 import {readCatalogMeta} from '../database/catalogRepository';
 import {openDatabase} from '../database/database';
@@ -31,6 +32,9 @@ export const startSession = async (services: Services): Promise<Session> => {
   const database = await databasePromise;
   const settings = await settingsPromise;
   const hasCatalog = (await readCatalogMeta(database)) !== null;
+
+  // A cleanup that fails is tried again at the next launch.
+  deleteLeftoverFiles({database, files: services.files}).catch(() => undefined);
 
   const store = createStore({...services, database}, settings);
   void store.dispatch(hasCatalog ? downloadMissingImages() : downloadCatalog());
