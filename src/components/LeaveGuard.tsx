@@ -8,7 +8,7 @@ import {Button} from './Button';
 interface Props {
   isActive: boolean;
   /** Called when the screen is about to leave. Returns whether its text is safe, in which case nothing is asked. */
-  secureText: () => boolean | Promise<boolean>;
+  secureText?: () => boolean | Promise<boolean>;
   /** Says what leaving would lose. */
   message: string;
 }
@@ -22,7 +22,7 @@ export const LeaveGuard = ({isActive, secureText, message}: Props) => {
 
   const checkAction = async (action: NavigationAction) => {
     setIsChecking(true);
-    const isSafe = await secureText();
+    const isSafe = await secureText?.();
     setIsChecking(false);
     if (isSafe) {
       navigation.dispatch(action);

@@ -1,11 +1,11 @@
-import {useNavigation, usePreventRemove, type NavigationAction} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet, TextInput, View} from 'react-native';
-import {AlertDialog} from '../../components/AlertDialog';
+import {StyleSheet, TextInput, View} from 'react-native';
 import {AppBarAction} from '../../components/AppBar';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
+import {LeaveGuard} from '../../components/LeaveGuard';
 import {Screen} from '../../components/Screen';
 import {FieldError} from '../../components/TextField';
 import {MAX_NOTE_LENGTH, type Note} from '../../domain/note/note';
@@ -32,15 +32,10 @@ export const NoteEditor = ({recipeId, note}: Props) => {
   const {data: recipe} = useGetRecipeQuery(recipeId);
   const [text, setText] = useState(note?.text ?? '');
   const [isSaved, setIsSaved] = useState(false);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const length = countCodePoints(text);
   const excessLength = length - MAX_NOTE_LENGTH;
 
-  usePreventRemove(!isSaved && text.trim() !== (note?.text ?? '').trim(), ({data}) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
-  // In an effect, so that the guard above is off by the time the screen leaves.
+  // In an effect, so that the leave guard is off by the time the screen leaves.
   useEffect(() => {
     if (isSaved) {
       navigation.goBack();
@@ -106,16 +101,7 @@ export const NoteEditor = ({recipeId, note}: Props) => {
         />
         {excessLength > 0 && <FieldError message={t('note.tooLong', {count: excessLength})} />}
       </View>
-      {blockedAction && (
-        <AlertDialog
-          icon="note-edit-outline"
-          title={t('note.discardTitle')}
-          message={t('note.discardMessage')}
-          onDismiss={() => setBlockedAction(null)}>
-          <Button label={t('note.keepEditing')} onPress={() => setBlockedAction(null)} />
-          <Button variant="text" label={t('note.discard')} onPress={() => navigation.dispatch(blockedAction)} />
-        </AlertDialog>
-      )}
+      <LeaveGuard isActive={!isSaved && text.trim() !== (note?.text ?? '').trim()} message={t('note.discardMessage')} />
     </Screen>
   );
 };
