@@ -1,3 +1,4 @@
+import './browser/preview.css';
 import {registerRootComponent} from 'expo';
 import Constants from 'expo-constants';
 import {createElement, lazy, Suspense} from 'react';

@@ -21,3 +21,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({...viewport, height: 100}),
   };
 });
+
+// react-native-modal reads this deprecated API, and React Native warns on each test file's first sheet.
+const printWarning = console.warn;
+console.warn = (...parts: unknown[]) => {
+  if (!String(parts[0]).startsWith('InteractionManager has been deprecated')) {
+    printWarning(...parts);
+  }
+};
