@@ -78,6 +78,11 @@ module.exports = defineConfig([
           ],
         },
       ],
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {name: 'zod', message: 'Import zod/v3: the main entry adds 0.5 MB of bytecode, with every locale.'},
+        {name: 'date-fns', message: 'Import each function by its path, so that only it ships.'},
+      ],
       'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'location', 'Buffer'],
       'no-restricted-properties': [
         'error',

@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import {createIntegerSchema} from '../../src/domain/catalog/catalog';
 import {AISLES} from '../../src/domain/glossary/glossary';
 import {COUNT_UNITS, STANDARD_UNITS} from '../../src/domain/quantity/units';
 import {CATEGORIES, COURSES, DIFFICULTIES, MOOD_TAGS} from '../../src/domain/recipe/recipe';
@@ -20,6 +19,8 @@ const UNITS = [
   ...STANDARD_UNITS,
   ...COUNT_UNITS.filter(({language}) => language === 'fr').map((unit) => unit.singular),
 ];
+
+const createIntegerSchema = ({min, max}: {min: number; max: number}) => z.int().min(min).max(max);
 
 const textSchema = z.string().trim().normalize('NFC').min(1);
 

@@ -1,5 +1,5 @@
 import type wtf from 'wtf_wikipedia';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import {parseWikitext} from './parseWikitext';
 
 export interface WikiSection {

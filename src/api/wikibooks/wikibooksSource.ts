@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import {LANGUAGES, type Language} from '../../domain/language/language';
 import type {RecipeDraft} from '../../domain/recipe/recipe';
 import type {RecipeSource} from '../recipeSource';

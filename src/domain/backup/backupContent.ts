@@ -1,5 +1,6 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import {parseSettings, type Settings} from '../settings/settings';
+import {getFirstIssue, positiveIntegerSchema} from '../validation/schemas';
 import {assertWithinBackupLimit, BackupError} from './backupError';
 import {listRecordPhotoPaths, personalRecordsSchema, timestampSchema, type PersonalRecords} from './personalRecords';
 
@@ -12,21 +13,20 @@ const FORMAT_VERSION = 1;
 const PHOTO_PATH_PATTERN = /^(photos|catalog)\/[\w-][\w.-]{0,199}$/;
 
 const formatSchema = z.object({format: z.literal(FORMAT_NAME)});
-const versionSchema = z.object({version: z.int().positive()});
+const versionSchema = z.object({version: positiveIntegerSchema});
 const recipeListsSchema = z.object({recipes: z.array(z.unknown()), drafts: z.array(z.unknown())});
 const contentSchema = personalRecordsSchema.extend({
   createdAt: timestampSchema,
-  settings: z.looseObject({}).transform(parseSettings),
+  settings: z.record(z.unknown()).transform(parseSettings),
 });
 
 export type BackupContent = z.output<typeof contentSchema>;
 
-const validateContent = <T>(schema: z.ZodType<T>, json: unknown): T => {
+const validateContent = <T>(schema: z.ZodType<T, z.ZodTypeDef, unknown>, json: unknown): T => {
   const {success, data, error} = schema.safeParse(json);
   if (!success) {
-    const [issue] = error.issues;
-    const location = z.core.toDotPath(issue?.path ?? []);
-    throw new BackupError('invalidContent', `${location} is invalid: ${issue?.message}`, location);
+    const {location, message} = getFirstIssue(error);
+    throw new BackupError('invalidContent', `${location} is invalid: ${message}`, location);
   }
   return data;
 };

@@ -1,9 +1,8 @@
-import * as z from 'zod';
-import {createIntegerSchema} from '../catalog/catalog';
+import * as z from 'zod/v3';
 import {recipeFormSchema} from '../editor/recipeForm';
 import {MAX_NOTE_LENGTH} from '../note/note';
 import {MEAL_SLOTS} from '../plan/planEntry';
-import {CATEGORIES, COURSES, DIFFICULTIES, MOOD_TAGS, RECIPE_SOURCES} from '../recipe/recipe';
+import {CATEGORIES, COURSES, MOOD_TAGS, RECIPE_SOURCES} from '../recipe/recipe';
 import {
   DURATION_MINUTES_RANGE,
   MAX_INGREDIENT_COUNT,
@@ -14,20 +13,26 @@ import {
   TIMER_MINUTES_RANGE,
 } from '../recipe/recipeLimits';
 import {countCodePoints} from '../text/countCodePoints';
+import {createIntegerSchema, difficultySchema} from '../validation/schemas';
 
 // Counting code points allocates, so it is left for the texts that UTF-16 length does not decide.
 const isWithinLength = (text: string, maxLength: number) =>
   text.length <= maxLength || (text.length <= 2 * maxLength && countCodePoints(text) <= maxLength);
 
-const createUniqueListSchema = <Item>(itemSchema: z.ZodType<Item>, getKey: (item: Item) => string) =>
-  z.array(itemSchema).refine((items) => new Set(items.map(getKey)).size === items.length, 'Keys must be unique');
+const createUniqueListSchema = <Item>(
+  itemSchema: z.ZodType<Item, z.ZodTypeDef, unknown>,
+  getKey: (item: Item) => string,
+) => z.array(itemSchema).refine((items) => new Set(items.map(getKey)).size === items.length, 'Keys must be unique');
 
 /** Converted to UTC, because lists sort timestamps as text. */
-export const timestampSchema = z.iso.datetime({offset: true}).transform((text) => new Date(text).toISOString());
+export const timestampSchema = z
+  .string()
+  .datetime({offset: true})
+  .transform((text) => new Date(text).toISOString());
 
 const textSchema = z.string().min(1);
 const optionalTextSchema = z.string().nullable();
-const quantitySchema = z.number().nonnegative().nullable();
+const quantitySchema = z.number().finite().nonnegative().nullable();
 const servingsSchema = createIntegerSchema(SERVINGS_RANGE);
 
 const recipeSchema = z
@@ -42,14 +47,14 @@ const recipeSchema = z
     category: z.enum(CATEGORIES),
     course: z.enum(COURSES),
     moodTags: z.array(z.enum(MOOD_TAGS)),
-    difficulty: z.literal(DIFFICULTIES),
+    difficulty: difficultySchema,
     prepMin: createIntegerSchema(DURATION_MINUTES_RANGE),
     cookMin: createIntegerSchema(DURATION_MINUTES_RANGE),
     servings: servingsSchema,
     servedWith: z.array(z.string()),
     photoPath: optionalTextSchema,
     originUrl: optionalTextSchema,
-    catalogVersion: z.int().nullable(),
+    catalogVersion: z.number().int().safe().nullable(),
     updatedAt: timestampSchema,
     archivedAt: timestampSchema.nullable(),
     ingredients: z
@@ -60,7 +65,7 @@ const recipeSchema = z
     steps: createUniqueListSchema(
       z.object({id: textSchema, text: textSchema, timerMin: createIntegerSchema(TIMER_MINUTES_RANGE).nullable()}),
       ({id}) => id,
-    ).min(1),
+    ).refine((steps) => steps.length > 0, 'A recipe needs a step'),
   })
   .refine(
     ({source, name, ingredients, steps, archivedAt}) =>
@@ -88,25 +93,25 @@ const noteSchema = z.object({
 
 const planEntrySchema = z.object({
   id: textSchema,
-  date: z.iso.date(),
+  date: z.string().date(),
   slot: z.enum(MEAL_SLOTS),
-  position: z.int32().nonnegative(),
+  position: z.number().int().nonnegative().safe(),
   recipeId: textSchema,
   servings: servingsSchema,
 });
 
 const shoppingItemSchema = z.object({
   id: textSchema,
-  weekStart: z.iso.date(),
+  weekStart: z.string().date(),
   name: textSchema,
   isChecked: z.boolean(),
   createdAt: timestampSchema,
 });
 
 const shoppingCheckSchema = z.object({
-  weekStart: z.iso.date(),
+  weekStart: z.string().date(),
   lineKey: z.string(),
-  checkedAmounts: z.record(z.string(), z.number()),
+  checkedAmounts: z.record(z.number().finite()),
 });
 
 export const personalRecordsSchema = z.object({

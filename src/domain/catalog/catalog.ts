@@ -1,12 +1,11 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import {AISLES} from '../glossary/glossary';
-import {CATEGORIES, COURSES, DIFFICULTIES, MOOD_TAGS, type MoodTag} from '../recipe/recipe';
+import {CATEGORIES, COURSES, MOOD_TAGS, type MoodTag} from '../recipe/recipe';
 import {DURATION_MINUTES_RANGE, SERVINGS_RANGE, TIMER_MINUTES_RANGE} from '../recipe/recipeLimits';
+import {createIntegerSchema, difficultySchema, positiveIntegerSchema} from '../validation/schemas';
 import {assertWithinLimit, validateContent} from './catalogError';
 import {MAX_CATALOG_RECIPE_COUNT} from './catalogLimits';
 import {CATALOG_PATH} from './manifest';
-
-export const createIntegerSchema = ({min, max}: {min: number; max: number}) => z.int().min(min).max(max);
 
 /** A later catalog may use values that this app does not know; they become `fallback`. */
 const createOpenEnumSchema = <Value extends string>(values: readonly Value[], fallback: Value) =>
@@ -16,7 +15,7 @@ const isMoodTag = (text: string): text is MoodTag => MOOD_TAGS.some((moodTag) =>
 
 const textSchema = z.string().min(1);
 const optionalTextSchema = z.string().nullable().default(null);
-const optionalQuantitySchema = z.number().positive().nullable().default(null);
+const optionalQuantitySchema = z.number().finite().positive().nullable().default(null);
 const textListSchema = z.array(z.string()).default(() => []);
 
 const ingredientSchema = z.object({
@@ -42,7 +41,7 @@ const recipeSchema = z.object({
   // An unknown course must not be suggested as a meal.
   course: createOpenEnumSchema(COURSES, 'side').default('main'),
   moodTags: textListSchema.transform((moodTags) => moodTags.filter(isMoodTag)),
-  difficulty: z.literal(DIFFICULTIES),
+  difficulty: difficultySchema,
   prepMin: createIntegerSchema(DURATION_MINUTES_RANGE),
   cookMin: createIntegerSchema(DURATION_MINUTES_RANGE),
   servings: createIntegerSchema(SERVINGS_RANGE),
@@ -60,7 +59,7 @@ const glossaryEntrySchema = z.object({
 });
 
 const catalogSchema = z.object({
-  version: z.int().positive(),
+  version: positiveIntegerSchema,
   recipes: z
     .array(recipeSchema)
     .min(1)

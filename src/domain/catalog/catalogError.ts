@@ -1,4 +1,5 @@
-import * as z from 'zod';
+import type * as z from 'zod/v3';
+import {getFirstIssue} from '../validation/schemas';
 
 export type CatalogErrorReason = 'unreachable' | 'timeout' | 'corrupt' | 'tooLarge';
 
@@ -18,11 +19,15 @@ export const assertWithinLimit = (valueName: string, value: number, limit: numbe
   }
 };
 
-export const validateContent = <T>(fileName: string, schema: z.ZodType<T>, content: unknown): T => {
+export const validateContent = <T>(
+  fileName: string,
+  schema: z.ZodType<T, z.ZodTypeDef, unknown>,
+  content: unknown,
+): T => {
   const result = schema.safeParse(content);
   if (!result.success) {
-    const firstIssue = z.prettifyError({issues: result.error.issues.slice(0, 1)});
-    throw new CatalogError('corrupt', `${fileName} is invalid: ${firstIssue}`);
+    const {location, message} = getFirstIssue(result.error);
+    throw new CatalogError('corrupt', `${fileName} is invalid at "${location}": ${message}`);
   }
   return result.data;
 };

@@ -1,4 +1,5 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
+import {positiveIntegerSchema} from '../validation/schemas';
 import {assertWithinLimit, CatalogError, validateContent} from './catalogError';
 import {MAX_CATALOG_BYTE_COUNT, MAX_IMAGE_BYTE_COUNT} from './catalogLimits';
 
@@ -11,10 +12,10 @@ const IMAGE_PATH_PATTERN = /^images\/([^/]+)\.(webp|jpg)$/;
 
 const manifestFileSchema = z.object({
   path: z.string().regex(RELATIVE_PATH_PATTERN),
-  byteCount: z.int().positive(),
+  byteCount: positiveIntegerSchema,
   sha256: z.string().regex(/^[0-9a-f]{64}$/),
 });
-const manifestSchema = z.object({version: z.int().positive(), files: z.array(manifestFileSchema)});
+const manifestSchema = z.object({version: positiveIntegerSchema, files: z.array(manifestFileSchema)});
 
 export type ManifestFile = z.output<typeof manifestFileSchema>;
 export type ManifestContent = z.input<typeof manifestSchema>;

@@ -1,5 +1,6 @@
-import * as z from 'zod';
-import {CATEGORIES, COURSES, DIFFICULTIES, MOOD_TAGS} from '../recipe/recipe';
+import * as z from 'zod/v3';
+import {CATEGORIES, COURSES, MOOD_TAGS} from '../recipe/recipe';
+import {difficultySchema} from '../validation/schemas';
 
 const hasUniqueIds = (rows: {id: string}[]) => new Set(rows.map(({id}) => id)).size === rows.length;
 
@@ -13,7 +14,7 @@ const stepRowSchema = z.object({id: z.string(), text: z.string(), timerMin: z.st
 export const recipeFormSchema = z.object({
   name: z.string(),
   category: z.enum(CATEGORIES),
-  difficulty: z.literal(DIFFICULTIES),
+  difficulty: difficultySchema,
   prepMin: z.string(),
   cookMin: z.string(),
   servings: z.string(),

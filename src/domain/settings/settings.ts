@@ -1,6 +1,7 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import {DEFAULT_LANGUAGE, LANGUAGES} from '../language/language';
 import {SERVINGS_RANGE} from '../recipe/recipeLimits';
+import {createIntegerSchema} from '../validation/schemas';
 
 export const VOICE_RATE_RANGE = {min: 0.5, max: 1.5};
 export const LANGUAGE_PREFERENCES = ['system', ...LANGUAGES] as const;
@@ -12,8 +13,8 @@ const settingsSchema = z.object({
   voiceRate: z.number().min(VOICE_RATE_RANGE.min).max(VOICE_RATE_RANGE.max).catch(1),
   voiceLang: z.enum(LANGUAGES).catch(DEFAULT_LANGUAGE),
   /** Monday of the week that the planner showed last. */
-  lastWeekViewed: z.iso.date().nullable().catch(null),
-  householdSize: z.int().min(SERVINGS_RANGE.min).max(SERVINGS_RANGE.max).nullable().catch(null),
+  lastWeekViewed: z.string().date().nullable().catch(null),
+  householdSize: createIntegerSchema(SERVINGS_RANGE).nullable().catch(null),
   language: z.enum(LANGUAGE_PREFERENCES).catch('system'),
   theme: z.enum(THEME_PREFERENCES).catch('system'),
   cookTextSize: z.enum(COOK_TEXT_SIZES).catch('medium'),
