@@ -1,8 +1,10 @@
 const {getDefaultConfig} = require('expo/metro-config');
 const path = require('node:path');
+const releaseConfig = require('../metro.config');
 
 const config = getDefaultConfig(__dirname);
 
+config.transformer.getTransformOptions = releaseConfig.transformer.getTransformOptions;
 // Without the repository root, edits in src/ never reload.
 config.watchFolders = [path.dirname(__dirname)];
 // expo-sqlite runs as WebAssembly in a browser.

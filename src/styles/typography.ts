@@ -1,4 +1,4 @@
-import {MD3LightTheme, type MD3Theme} from 'react-native-paper';
+import {DefaultTheme, type MD3Theme} from 'react-native-paper';
 import interRegular from '../../assets/fonts/Inter-Regular.ttf';
 import interSemiBold from '../../assets/fonts/Inter-SemiBold.ttf';
 import notoSerifBold from '../../assets/fonts/NotoSerif-Bold.ttf';
@@ -16,7 +16,7 @@ const createTextStyle = (fontFamily: string, fontSize: number, lineHeight: numbe
   ({fontFamily, fontSize, lineHeight, fontWeight: '400', letterSpacing: 0}) as const;
 
 export const fonts: MD3Theme['fonts'] = {
-  default: {...MD3LightTheme.fonts.default, fontFamily: fontFamilies.regular},
+  default: {...DefaultTheme.fonts.default, fontFamily: fontFamilies.regular},
   displayLarge: createTextStyle(fontFamilies.serif, 40, 52),
   displayMedium: createTextStyle(fontFamilies.semiBold, 40, 48),
   displaySmall: createTextStyle(fontFamilies.serif, 34, 44),

@@ -1,0 +1,8 @@
+const {getDefaultConfig} = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// Evaluates a module at its first use, so that launch does not pay for the editor, the backup or the planner.
+config.transformer.getTransformOptions = () => ({transform: {experimentalImportSupport: true, inlineRequires: true}});
+
+module.exports = config;
