@@ -82,3 +82,6 @@ export interface SearchSuggestions {
   spelling: {query: string; totalCount: number} | null;
   otherModes: {searchMode: SearchMode; totalCount: number}[];
 }
+
+/** The pause in typing after which a search runs. */
+export const INPUT_DEBOUNCE_MS = 150;

@@ -1,8 +1,6 @@
 import debounce from 'lodash.debounce';
 import {useCallback, useEffect, useMemo, useState} from 'react';
-import {DEFAULT_SEARCH, type Search, type SearchFilters} from '../../domain/search/search';
-
-const INPUT_DEBOUNCE_MS = 150;
+import {DEFAULT_SEARCH, INPUT_DEBOUNCE_MS, type Search, type SearchFilters} from '../../domain/search/search';
 
 export type UpdateSearch = (changes: Partial<Search>) => void;
 
