@@ -2,6 +2,9 @@ import {MAX_PHOTO_DIMENSION, PHOTO_JPEG_QUALITY, type PhotoPicker} from '../../s
 import type {BlobStore} from './blobStore';
 import {openFileChooser} from './openFileChooser';
 
+/** Set this `localStorage` item to `denied` to preview the app with the camera and the gallery refused. */
+export const PHOTO_PERMISSION_KEY = 'preview.photoPermission';
+
 const encodeJpeg = async (file: File): Promise<Blob> => {
   const bitmap = await createImageBitmap(file);
   const scale = Math.min(1, MAX_PHOTO_DIMENSION / Math.max(bitmap.width, bitmap.height));
@@ -14,6 +17,7 @@ const encodeJpeg = async (file: File): Promise<Blob> => {
 /** The camera and the gallery both open the file chooser. */
 export const createBrowserPhotoPicker = (blobs: BlobStore): PhotoPicker => ({
   pickPhoto: async (_origin, destinationPath) => {
+    if (localStorage.getItem(PHOTO_PERMISSION_KEY) === 'denied') return 'permissionDenied';
     const file = await openFileChooser('image/*');
     if (!file) return 'canceled';
     await blobs.putBlob(destinationPath, await encodeJpeg(file));
