@@ -12,7 +12,7 @@ import {pickBackup} from './pickBackup';
 
 const CONTENT_NAME = 'wadunu-backup.json';
 const PHOTO_NAME = 'photos/own.jpg';
-const HEADER_FIELD_OFFSETS = {flags: 8, method: 10, compressedByteCount: 20, byteCount: 24, headerOffset: 42};
+const HEADER_FIELD_OFFSETS = {flags: 8, method: 10, crc: 16, compressedByteCount: 20, byteCount: 24, headerOffset: 42};
 
 let file: Uint8Array;
 
@@ -66,10 +66,12 @@ it.each<[string, string, () => Uint8Array]>([
   ['a parent segment', 'unsafePath', () => addEntry('photos/../../wadunu.db')],
   ['a parent segment with backslashes', 'unsafePath', () => addEntry('photos\\..\\wadunu.db')],
   ['an absolute path', 'unsafePath', () => addEntry('/photos/own.jpg')],
+  ['a drive letter', 'unsafePath', () => addEntry('C:/photos/own.jpg')],
   ['a photoPath in another directory', 'unsafePath', () => replaceJson(PHOTO_NAME, 'SQLite/wadunu.db')],
   ['a photoPath with an escaped parent', 'unsafePath', () => replaceJson(PHOTO_NAME, 'photos/%2e%2e%2fx')],
   ['a changed photo byte', 'damaged', () => flipBit(Buffer.from(file).indexOf('Photo at photos/draft'))],
   ['a changed JSON byte', 'damaged', () => flipBit(200)],
+  ['a wrong JSON checksum', 'damaged', () => setHeaderField(file, CONTENT_NAME, 'crc', 0)],
   ['an overstated size', 'damaged', () => setHeaderField(file, PHOTO_NAME, 'byteCount', 4000)],
   ['an overstated compressed size', 'damaged', () => setHeaderField(file, PHOTO_NAME, 'compressedByteCount', 2e9)],
   ['an offset past the end', 'damaged', () => setHeaderField(file, PHOTO_NAME, 'headerOffset', 2e9)],

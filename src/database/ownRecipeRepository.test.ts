@@ -1,4 +1,5 @@
 import {openTestDatabase} from '../../test/openTestDatabase';
+import {buildPlanEntry} from '../../test/planFixtures';
 import {buildOwnRecipe, buildRecipe, insertRecipes} from '../../test/recipeFixtures';
 import {buildSavedContent} from '../domain/editor/buildForm';
 import type {EditorDraft} from '../domain/editor/recipeForm';
@@ -15,6 +16,7 @@ import {
   saveDraft,
   saveOwnRecipe,
 } from './ownRecipeRepository';
+import {insertPlanEntries} from './planRepository';
 import {findRecipe} from './recipeRepository';
 import {insertTimer, listTimers} from './timerRepository';
 
@@ -116,6 +118,17 @@ describe('deleteOwnRecipe', () => {
     expect(await listDrafts(database)).toEqual([]);
     expect(await findNote(database, RECIPE.id)).toBeNull();
     expect(await listTimers(database, 0)).toEqual([]);
+  });
+
+  // The app's own reads join `recipes`, which hides an orphan row that would still take a position in its slot.
+  it('deletes the rows of its favorite and plan entries', async () => {
+    await insertFavorite(database, {recipeId: RECIPE.id, createdAt: TIMESTAMP});
+    await insertPlanEntries(database, [buildPlanEntry({recipeId: RECIPE.id})]);
+
+    await deleteOwnRecipe(database, RECIPE.id);
+
+    expect(await database.getAll('SELECT * FROM favorites')).toEqual([]);
+    expect(await database.getAll('SELECT * FROM planEntries')).toEqual([]);
   });
 
   it('leaves a catalog recipe and its picture alone', async () => {
