@@ -6,6 +6,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
+import {OverlayProvider} from './components/overlays';
 import {FileUriContext} from './components/RecipePicture';
 import {RootNavigator} from './navigation/RootNavigator';
 import {useAppDispatch, useSetting} from './redux/hooks/storeHooks';
@@ -13,13 +14,14 @@ import type {Services} from './redux/services';
 import {appBackgrounded, appForegrounded} from './redux/slices/appStateSlice';
 import {ErrorBoundary} from './startup/ErrorBoundary';
 import {DatabaseFailureScreen} from './startup/FailureScreen';
+import type {Session} from './startup/startSession';
 import {ThemeProvider} from './startup/ThemeProvider';
 import {useSession} from './startup/useSession';
 
 // The navigator, or a failure screen, hides it once there is something to show.
 void preventAutoHideAsync();
 
-const AppContent = ({isFirstLaunch}: {isFirstLaunch: boolean}) => {
+const AppContent = ({initialRoutes}: Pick<Session, 'initialRoutes'>) => {
   const dispatch = useAppDispatch();
   const themePreference = useSetting('theme');
   useEffect(() => {
@@ -31,9 +33,11 @@ const AppContent = ({isFirstLaunch}: {isFirstLaunch: boolean}) => {
   }, [dispatch]);
 
   return (
-    <ThemeProvider preference={themePreference}>
-      <RootNavigator isFirstLaunch={isFirstLaunch} />
-    </ThemeProvider>
+    <OverlayProvider>
+      <ThemeProvider preference={themePreference}>
+        <RootNavigator initialRoutes={initialRoutes} />
+      </ThemeProvider>
+    </OverlayProvider>
   );
 };
 
@@ -49,7 +53,7 @@ const AppSession = ({services}: {services: Services}) => {
       return (
         <StoreProvider store={state.session.store}>
           <FileUriContext value={getFileUri}>
-            <AppContent isFirstLaunch={state.session.isFirstLaunch} />
+            <AppContent initialRoutes={state.session.initialRoutes} />
           </FileUriContext>
         </StoreProvider>
       );

@@ -1,5 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {AppState, type AppStateStatus} from 'react-native';
+import {DOUBLE_TAP_INTERVAL_MS} from '../src/components/useIsPastDoubleTap';
 
 type Role = Parameters<typeof screen.getByRole>[0];
 
@@ -19,6 +20,9 @@ export const settleApp = async () => {
 };
 
 export const pressElement = async (role: Role, name: string | RegExp) => {
+  if (screen.queryByTestId('dialog-actions')) {
+    await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+  }
   fireEvent.press(await screen.findByRole(role, {name}));
   await settleApp();
 };

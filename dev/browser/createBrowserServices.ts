@@ -1,3 +1,4 @@
+import {Appearance} from 'react-native';
 import {openExpoSqlConnection} from '../../src/device/expoSqlConnection';
 import type {Services} from '../../src/redux/services';
 import {openBlobStore} from './blobStore';
@@ -9,6 +10,11 @@ import {createBrowserScreenWakeLock} from './browserScreenWakeLock';
 import {createBrowserSharingService} from './browserSharingService';
 import {browserSpeechEngine} from './browserSpeechEngine';
 import {stubRecipeSource} from './stubRecipeSource';
+
+// react-native-web lacks this method, and a browser draws no system control that would need it.
+if (!('setColorScheme' in Appearance)) {
+  Object.assign(Appearance, {setColorScheme: () => undefined});
+}
 
 /** The app's own SQLite adapter, and a stand-in for each capability that a browser lacks. */
 export const createBrowserServices = async (): Promise<Services> => {

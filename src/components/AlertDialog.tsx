@@ -1,12 +1,18 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAppTheme} from '../styles/theme';
 import {radii, spacing} from '../styles/tokens';
 import {AppText} from './AppText';
 import type {IconName} from './Icon';
 import {IconDisc} from './IconDisc';
+import {useAnnouncement} from './LiveText';
+import {useOverlay} from './overlays';
+import {useIsPastDoubleTap} from './useIsPastDoubleTap';
+
+const MAX_WIDTH = 400;
 
 interface Props {
   icon: IconName;
@@ -22,13 +28,22 @@ interface Props {
 export const AlertDialog = ({icon, title, message, onDismiss, children}: Props) => {
   const {t} = useTranslation();
   const {colors} = useAppTheme();
+  const {width, height} = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const isPastDoubleTap = useIsPastDoubleTap();
+  useOverlay(true, onDismiss);
+  useAnnouncement(`${title}. ${message}`, {announcesOnMount: true});
+  // On iOS, Paper nests two views, and a percentage would apply to the content's own size.
+  const sizeStyle = {width: Math.min(0.88 * width, MAX_WIDTH), maxHeight: 0.9 * (height - insets.top - insets.bottom)};
   return (
     <Portal>
       <Modal
         visible
+        dismissable={isPastDoubleTap}
+        dismissableBackButton
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('common.close')}
-        contentContainerStyle={[styles.dialog, {backgroundColor: colors.elevation.level3}]}>
+        contentContainerStyle={[styles.dialog, sizeStyle, {backgroundColor: colors.elevation.level3}]}>
         <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
           <IconDisc icon={icon} size={56} />
           <AppText role="heading" variant="headlineMedium" style={styles.centered}>
@@ -37,7 +52,9 @@ export const AlertDialog = ({icon, title, message, onDismiss, children}: Props) 
           <AppText color="onSurfaceVariant" style={styles.centered}>
             {message}
           </AppText>
-          <View style={styles.actions}>{children}</View>
+          <View testID="dialog-actions" style={[styles.actions, {pointerEvents: isPastDoubleTap ? 'auto' : 'none'}]}>
+            {children}
+          </View>
         </ScrollView>
       </Modal>
     </Portal>
@@ -45,7 +62,7 @@ export const AlertDialog = ({icon, title, message, onDismiss, children}: Props) 
 };
 
 const styles = StyleSheet.create({
-  dialog: {width: '88%', maxWidth: 400, maxHeight: '90%', alignSelf: 'center', borderRadius: radii.sheet},
+  dialog: {alignSelf: 'center', borderRadius: radii.sheet},
   content: {alignItems: 'center', gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.lg},
   centered: {textAlign: 'center'},
   actions: {alignSelf: 'stretch', gap: spacing.sm, marginTop: spacing.md},

@@ -3,6 +3,7 @@ import {useAppTheme} from '../styles/theme';
 import {MIN_TOUCH_SIZE, radii, spacing} from '../styles/tokens';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
+import {LiveText} from './LiveText';
 import {Touchable} from './Touchable';
 
 interface Props {
@@ -19,9 +20,9 @@ export const Banner = ({icon, message, action, style}: Props) => {
     <View style={[styles.banner, {backgroundColor: colors.tertiaryContainer}, style]}>
       <View style={styles.messageRow}>
         <Icon name={icon} size={22} color="onTertiaryContainer" />
-        <AppText role="alert" aria-live="polite" color="onTertiaryContainer" style={styles.message}>
+        <LiveText role="alert" color="onTertiaryContainer" style={styles.message}>
           {message}
-        </AppText>
+        </LiveText>
       </View>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>

@@ -4,6 +4,7 @@ import type {CatalogSyncFailure} from '../catalogSync/syncStatus';
 import {spacing} from '../styles/tokens';
 import {AppText} from './AppText';
 import {Button} from './Button';
+import {LiveText} from './LiveText';
 
 interface Props {
   reason: CatalogSyncFailure;
@@ -16,9 +17,9 @@ export const DownloadFailure = ({reason, onRetry}: Props) => {
   const isNetworkFailure = reason === 'unreachable' || reason === 'timeout';
   return (
     <View style={styles.container}>
-      <AppText role="alert" aria-live="polite" variant="titleMedium" style={styles.centered}>
+      <LiveText role="alert" variant="titleMedium" style={styles.centered}>
         {t(isNetworkFailure ? 'download.connectOnce' : 'download.failedTitle')}
-      </AppText>
+      </LiveText>
       <AppText color="onSurfaceVariant" style={styles.centered}>
         {t(`download.failure.${reason}`)}
       </AppText>

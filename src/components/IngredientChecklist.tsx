@@ -16,8 +16,8 @@ export interface Checklist {
 }
 
 /** Held by the screen, so that several lists of one recipe share their check marks. */
-export const useChecklist = (): Checklist => {
-  const [checkedIndexes, setCheckedIndexes] = useState<number[]>([]);
+export const useChecklist = (initialIndexes: number[] = []): Checklist => {
+  const [checkedIndexes, setCheckedIndexes] = useState(initialIndexes);
   return {
     checkedIndexes,
     toggleIndex: (ingredientIndex) =>

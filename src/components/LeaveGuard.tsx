@@ -1,7 +1,6 @@
 import {useNavigation, usePreventRemove, type NavigationAction} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
 import {AlertDialog} from './AlertDialog';
 import {Button} from './Button';
 
@@ -27,7 +26,6 @@ export const LeaveGuard = ({isActive, secureText, message}: Props) => {
     if (isSafe) {
       navigation.dispatch(action);
     } else {
-      Keyboard.dismiss();
       setBlockedAction(action);
     }
   };

@@ -4,6 +4,7 @@ import {spacing} from '../styles/tokens';
 import {AppText} from './AppText';
 import type {IconName} from './Icon';
 import {IconDisc} from './IconDisc';
+import {LiveText} from './LiveText';
 
 interface Props {
   icon: IconName;
@@ -17,9 +18,9 @@ interface Props {
 export const MessageBlock = ({icon, title, message, children}: Props) => (
   <View style={styles.block}>
     <IconDisc icon={icon} size={112} />
-    <AppText role="heading" aria-live="polite" variant="headlineMedium" style={styles.title}>
+    <LiveText role="heading" variant="headlineMedium" style={styles.title}>
       {title}
-    </AppText>
+    </LiveText>
     <AppText color="onSurfaceVariant" style={styles.message}>
       {message}
     </AppText>

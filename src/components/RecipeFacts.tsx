@@ -1,6 +1,7 @@
 import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {getBaseId} from '../domain/backup/mergeRecipes';
 import {formatDuration} from '../domain/recipe/formatDuration';
 import type {RecipeSummary} from '../domain/recipe/recipe';
 import {spacing} from '../styles/tokens';
@@ -8,13 +9,21 @@ import {AppText} from './AppText';
 import {DifficultyDots} from './DifficultyDots';
 import {Icon} from './Icon';
 
+/** Tells a recipe from another of the same name: the catalog's and its copy, or two versions that a restore kept. */
+const formatStatus = (t: TFunction, {id, source, archivedAt}: RecipeSummary): string | null => {
+  if (source === 'catalog') {
+    return archivedAt === null ? null : t('recipe.archived');
+  }
+  return getBaseId(id) === id ? t(`recipe.source.${source}`) : t('recipe.restoredCopy');
+};
+
 /** What a screen reader says for a tile or card: "Gboma dessi, 40 min, Facile". */
 export const formatRecipeLabel = (t: TFunction, recipe: RecipeSummary): string =>
   [
     recipe.name,
     recipe.totalMin > 0 && formatDuration(recipe.totalMin),
     t(`difficulty.${recipe.difficulty}`),
-    recipe.archivedAt !== null && t('recipe.archived'),
+    formatStatus(t, recipe),
   ]
     .filter(Boolean)
     .join(', ');
@@ -22,6 +31,7 @@ export const formatRecipeLabel = (t: TFunction, recipe: RecipeSummary): string =
 /** Total time and difficulty, on the line under a recipe's name. */
 export const RecipeFacts = ({recipe}: {recipe: RecipeSummary}) => {
   const {t} = useTranslation();
+  const status = formatStatus(t, recipe);
   return (
     <View style={styles.facts}>
       {recipe.totalMin > 0 && (
@@ -33,9 +43,9 @@ export const RecipeFacts = ({recipe}: {recipe: RecipeSummary}) => {
         </View>
       )}
       <DifficultyDots difficulty={recipe.difficulty} />
-      {recipe.archivedAt !== null && (
-        <AppText variant="labelMedium" color="onSurfaceVariant">
-          {t('recipe.archived')}
+      {status !== null && (
+        <AppText variant="labelMedium" color="secondary">
+          {status}
         </AppText>
       )}
     </View>

@@ -1,7 +1,7 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useContext, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+import {KeyboardAvoidingView, KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAppTheme} from '../styles/theme';
 import {spacing} from '../styles/tokens';
@@ -11,41 +11,49 @@ interface Props extends AppBarProps {
   children: ReactNode;
   /** Pinned below the content, in a row that wraps. */
   footer?: ReactNode;
-  /** Shrinks the screen above the keyboard. Set it on screens with a text field. */
-  avoidsKeyboard?: boolean;
+  /**
+   * For screens with a text field. `resize` shrinks the screen above the keyboard; `liftFooter` moves only the
+   * footer, for content that makes room for the keyboard itself.
+   */
+  keyboardBehavior?: 'resize' | 'liftFooter';
 }
 
 /** The frame of every screen: app bar, content, pinned footer, system insets and keyboard. */
-export const Screen = ({children, footer, avoidsKeyboard = false, ...appBarProps}: Props) => {
+export const Screen = ({children, footer, keyboardBehavior, ...appBarProps}: Props) => {
   const {colors} = useAppTheme();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const frameStyle = [styles.fill, {backgroundColor: colors.background}];
 
+  const bottomBar = footer ? (
+    <View
+      style={[
+        styles.footer,
+        {
+          backgroundColor: colors.surface,
+          borderColor: colors.outlineVariant,
+          paddingBottom: spacing.md + bottomInset,
+        },
+      ]}>
+      {footer}
+    </View>
+  ) : (
+    <View style={{height: bottomInset}} />
+  );
   const content = (
     <>
       <AppBar {...appBarProps} />
       <View style={styles.fill}>{children}</View>
-      {footer ? (
-        <View
-          style={[
-            styles.footer,
-            {
-              backgroundColor: colors.surface,
-              borderColor: colors.outlineVariant,
-              paddingBottom: spacing.md + bottomInset,
-            },
-          ]}>
-          {footer}
-        </View>
+      {keyboardBehavior === 'liftFooter' ? (
+        <KeyboardStickyView offset={{opened: bottomInset}}>{bottomBar}</KeyboardStickyView>
       ) : (
-        <View style={{height: bottomInset}} />
+        bottomBar
       )}
     </>
   );
 
-  return avoidsKeyboard ? (
+  return keyboardBehavior === 'resize' ? (
     // The keyboard covers the bottom inset, so the offset takes that padding back.
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={frameStyle}>
       {content}

@@ -3,8 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import {SERVINGS_RANGE} from '../domain/recipe/recipeLimits';
 import {useAppTheme} from '../styles/theme';
 import {radii} from '../styles/tokens';
-import {AppText} from './AppText';
 import {IconButton} from './IconButton';
+import {LiveText} from './LiveText';
 
 interface Props {
   servings: number;
@@ -23,9 +23,9 @@ export const ServingsStepper = ({servings, onChange}: Props) => {
         disabled={servings <= SERVINGS_RANGE.min}
         onPress={() => onChange(servings - 1)}
       />
-      <AppText variant="labelLarge" aria-live="polite" style={styles.count}>
+      <LiveText variant="labelLarge" style={styles.count}>
         {t('servings.count', {count: servings})}
-      </AppText>
+      </LiveText>
       <IconButton
         icon="plus"
         color="primary"

@@ -1,14 +1,15 @@
-import {useEffect, useState, type ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {Portal} from 'react-native-paper';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAppTheme} from '../styles/theme';
 import {MIN_TOUCH_SIZE, MOTION_DURATION_MS, radii, spacing} from '../styles/tokens';
-import {AppText} from './AppText';
 import {IconButton} from './IconButton';
+import {LiveText} from './LiveText';
+import {useOverlay} from './overlays';
 
 interface Props {
   isVisible: boolean;
@@ -36,11 +37,7 @@ export const Sheet = ({isVisible, onClose, title, headerAction, footer, children
   if (isVisible && !isMounted) {
     setIsMounted(true);
   }
-  useEffect(() => {
-    if (isVisible) {
-      Keyboard.dismiss();
-    }
-  }, [isVisible]);
+  useOverlay(isVisible, onClose);
 
   if (!isMounted) {
     return null;
@@ -66,14 +63,13 @@ export const Sheet = ({isVisible, onClose, title, headerAction, footer, children
         style={[styles.modal, {paddingTop: insets.top + spacing.xl}]}>
         <View
           role="dialog"
-          aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
           style={[styles.sheet, {backgroundColor: colors.elevation.level3, paddingBottom: insets.bottom}]}>
           <View style={styles.header}>
-            <AppText role="heading" aria-live="polite" variant="headlineSmall" numberOfLines={2} style={styles.title}>
+            <LiveText role="heading" variant="headlineSmall" numberOfLines={2} style={styles.title}>
               {title}
-            </AppText>
+            </LiveText>
             {headerAction}
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>

@@ -2,7 +2,7 @@ import type {Ref} from 'react';
 import {StyleSheet, View, type TextInput as NativeTextInput, type StyleProp, type ViewStyle} from 'react-native';
 import {TextInput, type TextInputProps} from 'react-native-paper';
 import {radii, spacing} from '../styles/tokens';
-import {AppText} from './AppText';
+import {LiveText} from './LiveText';
 
 interface Props extends Omit<TextInputProps, 'label' | 'error' | 'mode' | 'ref'> {
   label: string;
@@ -12,9 +12,9 @@ interface Props extends Omit<TextInputProps, 'label' | 'error' | 'mode' | 'ref'>
 }
 
 export const FieldError = ({message}: {message: string}) => (
-  <AppText role="alert" aria-live="polite" variant="bodySmall" color="error" style={styles.error}>
+  <LiveText role="alert" variant="bodySmall" color="error" style={styles.error}>
     {message}
-  </AppText>
+  </LiveText>
 );
 
 /** An outlined field with its error below it. */

@@ -6,6 +6,7 @@ import {useLanguage} from '../i18n/i18n';
 import {MAX_BAR_FONT_SCALE} from '../styles/tokens';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
+import {useAnnouncement} from './LiveText';
 
 const NAMED_WEEKS = [
   {name: 'current', weekOffset: 0},
@@ -27,6 +28,7 @@ export const WeekSwitcher = ({weekStart, today, dishCount, onWeekChange}: Props)
   const currentWeekStart = getWeekStart(today);
   const namedWeek = NAMED_WEEKS.find(({weekOffset}) => shiftWeek(currentWeekStart, weekOffset) === weekStart);
   const countText = dishCount === 0 ? t('plan.noDish') : t('plan.dishCount', {count: dishCount});
+  useAnnouncement(rangeText, {announcesOnMount: false});
   return (
     <View style={styles.row}>
       <IconButton
@@ -35,7 +37,7 @@ export const WeekSwitcher = ({weekStart, today, dishCount, onWeekChange}: Props)
         label={t('plan.previousWeek')}
         onPress={() => onWeekChange(shiftWeek(weekStart, -1))}
       />
-      <View aria-live="polite" style={styles.titles}>
+      <View style={styles.titles}>
         <AppText role="heading" variant="titleMedium" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.title}>
           {namedWeek ? t(`plan.weekName.${namedWeek.name}`) : rangeText}
         </AppText>

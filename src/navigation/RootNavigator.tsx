@@ -3,6 +3,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {hide as hideSplashScreen} from 'expo-splash-screen';
 import {useCallback, useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {UnderOverlays} from '../components/overlays';
 import type {RecipeTimer} from '../domain/timer/timer';
 import {useAppDispatch} from '../redux/hooks/storeHooks';
 import {subscribeToTimerNotificationTaps} from '../redux/thunks/timerThunks';
@@ -23,7 +24,7 @@ import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {ShoppingListScreen} from '../screens/shopping/ShoppingListScreen';
 import {WelcomeScreen} from '../screens/welcome/WelcomeScreen';
 import {useAppTheme} from '../styles/theme';
-import {createTimerStepAction, type StackParams} from './routes';
+import {createTimerStepAction, type StackParams, type StackRoute} from './routes';
 import {TabNavigator} from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -36,7 +37,7 @@ const useNavigationTheme = () => {
   );
 };
 
-export const RootNavigator = ({isFirstLaunch}: {isFirstLaunch: boolean}) => {
+export const RootNavigator = ({initialRoutes}: {initialRoutes: StackRoute[]}) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const navigationRef = useNavigationContainerRef<StackParams>();
@@ -57,33 +58,36 @@ export const RootNavigator = ({isFirstLaunch}: {isFirstLaunch: boolean}) => {
   return (
     <NavigationContainer
       ref={navigationRef}
+      initialState={{routes: initialRoutes}}
       theme={useNavigationTheme()}
       documentTitle={{formatter: () => t('app.name')}}
       onReady={() => setIsReady(true)}>
-      {/* Each screen draws the shared app bar itself, through Screen. */}
-      <Stack.Navigator initialRouteName={isFirstLaunch ? 'Welcome' : 'Tabs'} screenOptions={{headerShown: false}}>
-        <Stack.Screen name="Welcome" component={WelcomeScreen} />
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Recipe" component={RecipeScreen} />
-        <Stack.Screen
-          name="Cook"
-          component={CookScreen}
-          getId={({params}) => params.recipeId}
-          // The swipe back of iOS would compete with the swipe between steps.
-          options={{gestureEnabled: false}}
-        />
-        <Stack.Screen name="Note" component={NoteScreen} />
-        <Stack.Screen name="RecipePicker" component={RecipePickerScreen} />
-        <Stack.Screen name="WeekProposal" component={WeekProposalScreen} />
-        <Stack.Screen name="ShoppingList" component={ShoppingListScreen} />
-        <Stack.Screen name="RecipeEditor" component={RecipeEditorScreen} />
-        <Stack.Screen name="PasteRecipe" component={PasteRecipeScreen} />
-        <Stack.Screen name="OnlineSearch" component={OnlineSearchScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="About" component={AboutScreen} />
-        <Stack.Screen name="Backup" component={BackupScreen} />
-        <Stack.Screen name="Restore" component={RestoreScreen} />
-      </Stack.Navigator>
+      <UnderOverlays>
+        {/* Each screen draws the shared app bar itself, through Screen. */}
+        <Stack.Navigator screenOptions={{headerShown: false}}>
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Recipe" component={RecipeScreen} />
+          <Stack.Screen
+            name="Cook"
+            component={CookScreen}
+            getId={({params}) => params.recipeId}
+            // The swipe back of iOS would compete with the swipe between steps.
+            options={{gestureEnabled: false}}
+          />
+          <Stack.Screen name="Note" component={NoteScreen} />
+          <Stack.Screen name="RecipePicker" component={RecipePickerScreen} />
+          <Stack.Screen name="WeekProposal" component={WeekProposalScreen} />
+          <Stack.Screen name="ShoppingList" component={ShoppingListScreen} />
+          <Stack.Screen name="RecipeEditor" component={RecipeEditorScreen} />
+          <Stack.Screen name="PasteRecipe" component={PasteRecipeScreen} />
+          <Stack.Screen name="OnlineSearch" component={OnlineSearchScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen name="Backup" component={BackupScreen} />
+          <Stack.Screen name="Restore" component={RestoreScreen} />
+        </Stack.Navigator>
+      </UnderOverlays>
       <TimerAlert onOpenStep={openTimerStep} />
       <GlobalSnackbar />
     </NavigationContainer>

@@ -20,8 +20,8 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   /** `servings` comes from a plan entry. */
   Recipe: {recipeId: string; servings?: number};
-  /** A `stepIndex` equal to the step count is the Done page. */
-  Cook: {recipeId: string; servings: number; stepIndex: number};
+  /** A `stepIndex` equal to the step count is the Done page. `checkedIndexes` are ingredients already checked. */
+  Cook: {recipeId: string; servings: number; stepIndex: number; checkedIndexes?: number[]};
   Note: {recipeId: string};
   RecipePicker: {date: string; slot: MealSlot};
   WeekProposal: {weekStart: string};
@@ -35,6 +35,8 @@ export type StackParams = {
   Backup: undefined;
   Restore: undefined;
 };
+
+export type StackRoute = {[Name in keyof StackParams]: {name: Name; params?: StackParams[Name]}}[keyof StackParams];
 
 export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
 

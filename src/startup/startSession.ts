@@ -2,9 +2,11 @@ import {loadAsync} from 'expo-font';
 import {deleteLeftoverFiles} from '../backup/deleteLeftoverFiles';
 import {ICON_FONT_ASSETS} from '../components/Icon';
 import {readCatalogMeta} from '../database/catalogRepository';
-import {openDatabase} from '../database/database';
+import {openDatabase, type Database} from '../database/database';
+import {listDrafts} from '../database/draftRepository';
 import {readSettings} from '../device/settingsStorage';
 import {applyLanguagePreference} from '../i18n/i18n';
+import type {StackRoute} from '../navigation/routes';
 import {createStore, disposeStore, type AppStore} from '../redux/createStore';
 import {recipeApi} from '../redux/endpoints/recipeEndpoints';
 import type {Services} from '../redux/services';
@@ -13,7 +15,7 @@ import {FONT_ASSETS} from '../styles/typography';
 
 export interface Session {
   store: AppStore;
-  isFirstLaunch: boolean;
+  initialRoutes: StackRoute[];
   close: () => Promise<void>;
 }
 
@@ -21,6 +23,15 @@ const restoreSettings = async () => {
   const settings = await readSettings();
   await applyLanguagePreference(settings.language);
   return settings;
+};
+
+const listInitialRoutes = async (database: Database, isFirstLaunch: boolean): Promise<StackRoute[]> => {
+  if (isFirstLaunch) {
+    return [{name: 'Welcome'}];
+  }
+  // Android killed the app behind the camera, and holds the photo only until this process ends.
+  const draft = (await listDrafts(database)).find(({form}) => form.isPickingPhoto);
+  return draft ? [{name: 'Tabs'}, {name: 'RecipeEditor', params: {recipeId: draft.recipeId}}] : [{name: 'Tabs'}];
 };
 
 /** Everything that must be ready before the first screen. Rejects when the database cannot be opened. */
@@ -32,6 +43,7 @@ export const startSession = async (services: Services): Promise<Session> => {
   const database = await databasePromise;
   const settings = await settingsPromise;
   const hasCatalog = (await readCatalogMeta(database)) !== null;
+  const initialRoutes = await listInitialRoutes(database, !hasCatalog && !settings.hasSkippedDownload);
 
   // A cleanup that fails is tried again at the next launch.
   deleteLeftoverFiles({database, files: services.files}).catch(() => undefined);
@@ -43,7 +55,7 @@ export const startSession = async (services: Services): Promise<Session> => {
 
   return {
     store,
-    isFirstLaunch: !hasCatalog && !settings.hasSkippedDownload,
+    initialRoutes,
     close: () => {
       disposeStore(store);
       return database.close();

@@ -20,7 +20,7 @@ it('acceptance 2: a first launch offline offers Retry, and a recipe can still be
   await pressButton('Save');
   await pressButton('Back');
 
-  expect(screen.getByRole('button', {name: 'Sauce de maman, Easy'})).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Sauce de maman, Easy, My recipe'})).toBeOnTheScreen();
 });
 
 it('acceptance 11: a deleted recipe leaves My recipes, Favorites and the planner', async () => {

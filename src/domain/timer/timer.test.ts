@@ -1,4 +1,11 @@
-import {applyTimerCommand, formatCountdown, getRemainingSeconds, markDoneIfDue, startClock} from './timer';
+import {
+  applyTimerCommand,
+  formatClockTime,
+  formatCountdown,
+  getRemainingSeconds,
+  markDoneIfDue,
+  startClock,
+} from './timer';
 
 const MINUTE_MS = 60_000;
 
@@ -73,5 +80,14 @@ describe('formatCountdown', () => {
     [3900, '1:05:00'],
   ])('shows %d seconds as %s', (seconds, expected) => {
     expect(formatCountdown(seconds)).toBe(expected);
+  });
+});
+
+describe('formatClockTime', () => {
+  it.each([
+    ['fr', '17 h 05'],
+    ['en', '5:05 PM'],
+  ] as const)('in %s is %s', (language, expected) => {
+    expect(formatClockTime(new Date(2027, 0, 11, 17, 5), language)).toBe(expected);
   });
 });

@@ -1,3 +1,5 @@
+import {format} from 'date-fns/format';
+import type {Language} from '../language/language';
 import {TIMER_MINUTES_RANGE} from '../recipe/recipeLimits';
 
 export type TimerState = 'running' | 'paused' | 'done';
@@ -65,3 +67,7 @@ export const formatCountdown = (totalSeconds: number): string => {
     .join(':');
   return hours > 0 ? `${hours}:${minutesAndSeconds}` : minutesAndSeconds;
 };
+
+/** "17 h 05" or "5:05 PM". */
+export const formatClockTime = (instant: Date, language: Language): string =>
+  format(instant, language === 'fr' ? "H 'h' mm" : 'h:mm a');

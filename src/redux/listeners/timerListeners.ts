@@ -17,9 +17,12 @@ const MAX_ANNOUNCEMENT_DELAY_MS = 5000;
 const formatTimerStep = ({recipeName, stepIndex}: RecipeTimer) =>
   i18n.t('timer.step', {recipeName, stepNumber: stepIndex + 1});
 
+const hasJustEnded = ({state, endsAt}: RecipeTimer) =>
+  state === 'done' && Date.now() - Date.parse(endsAt) < MAX_ANNOUNCEMENT_DELAY_MS;
+
 /**
- * Leaves one notification for each running timer. In the background, a done timer keeps its own: it is the only
- * sign that the user has.
+ * Leaves one notification for each running timer. A done timer keeps its own while it is about to play its sound,
+ * and in the background, where it is the only sign that the user has.
  */
 const reconcileNotifications = async (
   notifications: NotificationScheduler,
@@ -27,7 +30,9 @@ const reconcileNotifications = async (
   isForeground: boolean,
 ) => {
   const runningTimers = timers.filter(({state}) => state === 'running');
-  const notifiedTimers = isForeground ? runningTimers : timers.filter(({state}) => state !== 'paused');
+  const notifiedTimers = timers.filter(
+    (timer) => timer.state === 'running' || hasJustEnded(timer) || (timer.state === 'done' && !isForeground),
+  );
   const staleIds = (await notifications.listIds()).filter((id) => !notifiedTimers.some((timer) => timer.id === id));
   await Promise.all(staleIds.map((id) => notifications.cancel(id)));
 
@@ -43,10 +48,7 @@ const reconcileNotifications = async (
 
 const findJustEndedTimers = (timers: RecipeTimer[], previousTimers: RecipeTimer[]) =>
   timers.filter(
-    ({id, state, endsAt}) =>
-      state === 'done' &&
-      Date.now() - Date.parse(endsAt) < MAX_ANNOUNCEMENT_DELAY_MS &&
-      previousTimers.some((previous) => previous.id === id && previous.state === 'running'),
+    (timer) => hasJustEnded(timer) && previousTimers.some(({id, state}) => id === timer.id && state === 'running'),
   );
 
 export const registerTimerListeners = (startListening: StartListening) => {
@@ -89,8 +91,10 @@ export const registerTimerListeners = (startListening: StartListening) => {
   startListening({
     matcher: startTimer.matchFulfilled,
     effect: async (_action, {dispatch, extra}) => {
-      await extra.notifications.requestPermission(i18n.t('timer.channelName'));
-      dispatch(baseApi.util.invalidateTags(['NotificationPermission', 'Timer']));
+      if ((await extra.notifications.getPermission()) === 'undetermined') {
+        await extra.notifications.requestPermission(i18n.t('timer.channelName'));
+        dispatch(baseApi.util.invalidateTags(['NotificationPermission', 'Timer']));
+      }
     },
   });
 

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import type {IconName} from '../../components/Icon';
 import {IconDisc} from '../../components/IconDisc';
+import {LiveText} from '../../components/LiveText';
 import {spacing} from '../../styles/tokens';
 
 interface Props {
@@ -14,9 +15,9 @@ interface Props {
 export const StatusHeading = ({icon, title, message}: Props) => (
   <View style={styles.heading}>
     <IconDisc icon={icon} size={72} />
-    <AppText role="heading" aria-live="polite" variant="headlineMedium" style={styles.centered}>
+    <LiveText role="heading" variant="headlineMedium" style={styles.centered}>
       {title}
-    </AppText>
+    </LiveText>
     <AppText color="onSurfaceVariant" style={styles.centered}>
       {message}
     </AppText>

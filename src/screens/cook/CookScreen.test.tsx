@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {Dimensions} from 'react-native';
+import {AccessibilityInfo, Dimensions} from 'react-native';
+import {buildSampleCatalog, SAMPLE_SAUCE} from '../../../dev/catalogHost/sampleCatalog';
 import {openRecipe, pressButton, pressElement, setAppState, settleApp} from '../../../test/appActions';
 import {FakeSpeechEngine} from '../../../test/fakes/FakeSpeechEngine';
 import {renderApp} from '../../../test/renderApp';
@@ -48,6 +49,43 @@ describe('Cook mode', () => {
 
     expect(screen.getByRole('heading', {name: 'Done'})).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'Add note'})).toBeOnTheScreen();
+  });
+
+  it('stays on the Done page after a double tap on the last Next', async () => {
+    await startCooking();
+    await pressButton('Next');
+    await pressButton('Next');
+
+    await pressButton('Next');
+    await pressButton('Finish');
+
+    expect(screen.getByRole('heading', {name: 'Done'})).toBeOnTheScreen();
+  });
+
+  it('keeps the ingredients that were checked on the recipe', async () => {
+    await renderApp();
+    await openRecipe('Gboma dessi');
+    await pressElement('checkbox', '500 g feuilles de gboma');
+
+    await pressButton('Start cooking');
+
+    expect(screen.getByRole('checkbox')).toBeChecked();
+  });
+
+  it('says that a quantity is the total when several steps use the ingredient', async () => {
+    const steps = [{text: 'Coupez la moitié des tomates.'}, {text: 'Écrasez le reste des tomates.'}];
+
+    await startCooking({catalog: buildSampleCatalog({recipes: [{...SAMPLE_SAUCE, steps}]})});
+
+    expect(screen.getByRole('checkbox')).toHaveAccessibleName('4 tomates, in all');
+  });
+
+  it('announces the new step to screen readers', async () => {
+    await startCooking();
+
+    await pressButton('Next');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Step 2 of 3');
   });
 
   it('shows the note on the first step', async () => {

@@ -1,8 +1,7 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {Button} from '../../components/Button';
 import {useChecklist} from '../../components/IngredientChecklist';
+import {useAnnouncement} from '../../components/LiveText';
 import {NoteCard} from '../../components/NoteCard';
 import {Screen} from '../../components/Screen';
 import {TimerStrip} from '../../components/TimerStrip';
@@ -13,6 +12,7 @@ import {useGetNoteQuery} from '../../redux/endpoints/noteEndpoints';
 import {useTimers} from '../../redux/endpoints/timerEndpoints';
 import {useIngredientLines} from '../../redux/hooks/useIngredientLines';
 import {CookActions} from './CookActions';
+import {CookFooter} from './CookFooter';
 import {DonePage} from './DonePage';
 import {Pager} from './Pager';
 import {StepIngredients} from './StepIngredients';
@@ -27,17 +27,18 @@ interface Props {
   servings: number;
   /** A step's index, or the step count for the Done page. */
   pageIndex: number;
+  checkedIndexes: number[] | undefined;
   navigation: StackScreenProps<'Cook'>['navigation'];
 }
 
-export const CookSession = ({recipe, servings, pageIndex, navigation}: Props) => {
+export const CookSession = ({recipe, servings, pageIndex, checkedIndexes, navigation}: Props) => {
   const {t} = useTranslation();
   const {steps, ingredients} = recipe;
   const isDone = pageIndex === steps.length;
   const timers = useTimers();
   const {data: note} = useGetNoteQuery(recipe.id);
   const ingredientLines = useIngredientLines(recipe, servings);
-  const checklist = useChecklist();
+  const checklist = useChecklist(checkedIndexes);
   const mentionsByStep = useMemo(
     () =>
       findIngredientMentions(
@@ -46,6 +47,10 @@ export const CookSession = ({recipe, servings, pageIndex, navigation}: Props) =>
       ),
     [steps, ingredients],
   );
+  const title = isDone
+    ? t('cook.doneTitle')
+    : t('cook.stepTitle', {stepNumber: pageIndex + 1, stepCount: steps.length});
+  useAnnouncement(title, {announcesOnMount: false});
   useScreenAwake();
   useReadAloud(steps[pageIndex]);
 
@@ -63,33 +68,24 @@ export const CookSession = ({recipe, servings, pageIndex, navigation}: Props) =>
         {note && stepIndex === 0 && <NoteCard text={note.text} onEdit={openNoteEditor} />}
         <StepText text={step.text} mentions={mentions} />
         <StepTimers recipeId={recipe.id} servings={servings} step={step} stepIndex={stepIndex} />
-        <StepIngredients lines={ingredientLines} mentions={mentions} servings={servings} checklist={checklist} />
+        <StepIngredients
+          lines={ingredientLines}
+          mentionsByStep={mentionsByStep}
+          stepIndex={stepIndex}
+          servings={servings}
+          checklist={checklist}
+        />
       </>
     );
   };
 
   return (
     <Screen
-      title={isDone ? t('cook.doneTitle') : t('cook.stepTitle', {stepNumber: pageIndex + 1, stepCount: steps.length})}
+      title={title}
       onClose={navigation.goBack}
       actions={!isDone && <CookActions />}
       footer={
-        <>
-          <Button
-            variant="outlined"
-            icon="chevron-left"
-            label={t('cook.previous')}
-            disabled={pageIndex === 0}
-            onPress={() => showPage(pageIndex - 1)}
-            style={styles.footerButton}
-          />
-          <Button
-            trailingIcon={isDone ? 'check' : 'chevron-right'}
-            label={t(isDone ? 'cook.finish' : 'cook.next')}
-            onPress={isDone ? navigation.goBack : () => showPage(pageIndex + 1)}
-            style={styles.footerButton}
-          />
-        </>
+        <CookFooter pageIndex={pageIndex} isDone={isDone} onPageChange={showPage} onFinish={navigation.goBack} />
       }>
       <TimerStrip timers={timers} onTimerPress={(timer) => navigation.dispatch(createTimerStepAction(timer))} />
       <StepProgress stepCount={steps.length} pageIndex={pageIndex} />
@@ -97,7 +93,3 @@ export const CookSession = ({recipe, servings, pageIndex, navigation}: Props) =>
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  footerButton: {flexGrow: 1, minWidth: '45%', minHeight: 56},
-});

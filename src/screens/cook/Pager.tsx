@@ -46,7 +46,8 @@ export const Pager = ({pageCount, pageIndex, onPageChange, renderPage}: Props) =
       pagingEnabled
       showsHorizontalScrollIndicator={false}
       onScroll={handleScroll}
-      scrollEventThrottle={32}
+      // Android drops throttled events and sends no last one; 16 turns throttling off.
+      scrollEventThrottle={16}
       // Scrolling has no effect before the first layout, and a timer opens the pager on any page.
       onContentSizeChange={() => scrollRef.current?.scrollTo({x: pageIndex * width, animated: false})}>
       {Array.from({length: pageCount}, (_, index) => (

@@ -12,16 +12,25 @@ import {spacing} from '../../styles/tokens';
 interface Props {
   /** All of the recipe's lines. */
   lines: IngredientLine[];
-  mentions: IngredientMention[];
+  mentionsByStep: IngredientMention[][];
+  stepIndex: number;
   servings: number;
   checklist: Checklist;
 }
 
-export const StepIngredients = ({lines, mentions, servings, checklist}: Props) => {
+export const StepIngredients = ({lines, mentionsByStep, stepIndex, servings, checklist}: Props) => {
   const {t} = useTranslation();
   const [isFullListVisible, setIsFullListVisible] = useState(false);
-  const mentionedIndexes = [...new Set(mentions.map(({ingredientIndex}) => ingredientIndex))];
-  const stepLines = mentionedIndexes.flatMap((ingredientIndex) => lines[ingredientIndex] ?? []);
+  const indexesByStep = mentionsByStep.map((mentions) => [
+    ...new Set(mentions.map(({ingredientIndex}) => ingredientIndex)),
+  ]);
+  const stepLines = (indexesByStep[stepIndex] ?? [])
+    .flatMap((ingredientIndex) => lines[ingredientIndex] ?? [])
+    .map((line) => {
+      // A step that adds "la moitié du sel" must not seem to ask for all of it.
+      const isShared = indexesByStep.filter((indexes) => indexes.includes(line.ingredientIndex)).length > 1;
+      return isShared && line.amountText !== '' ? {...line, name: t('ingredients.total', {name: line.name})} : line;
+    });
   const servingsText = t('servings.count', {count: servings});
   return (
     <View style={styles.section}>

@@ -1,34 +1,32 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {IconButton} from '../../components/IconButton';
+import {LiveText} from '../../components/LiveText';
 import {TimerDigits} from '../../components/TimerDigits';
-import type {RecipeTimer, TimerCommand} from '../../domain/timer/timer';
+import {formatClockTime, type RecipeTimer, type TimerCommand} from '../../domain/timer/timer';
+import {useLanguage} from '../../i18n/i18n';
 import {useDeleteTimerMutation, useUpdateTimerMutation} from '../../redux/endpoints/timerEndpoints';
 import {useAppTheme} from '../../styles/theme';
 import {MAX_BAR_FONT_SCALE, spacing} from '../../styles/tokens';
 
 export const TimerCard = ({timer}: {timer: RecipeTimer}) => {
   const {t} = useTranslation();
+  const language = useLanguage();
   const {colors} = useAppTheme();
   const [updateTimer] = useUpdateTimerMutation();
   const [deleteTimer] = useDeleteTimerMutation();
   const sendCommand = (command: TimerCommand) => void updateTimer({timerId: timer.id, command});
   const toggleCommand = timer.state === 'paused' ? 'resume' : 'pause';
-  const endDate = new Date(timer.endsAt);
 
   return (
     <Card style={[styles.card, {borderColor: colors.primary}]}>
       <View style={styles.clock}>
         <TimerDigits timer={timer} role="timer" variant="displayMedium" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} />
-        <AppText variant="bodySmall" color="onSurfaceVariant" aria-live="polite">
-          {t(`timer.status.${timer.state}`, {
-            hours: endDate.getHours(),
-            minutes: String(endDate.getMinutes()).padStart(2, '0'),
-          })}
-        </AppText>
+        <LiveText variant="bodySmall" color="onSurfaceVariant">
+          {t(`timer.status.${timer.state}`, {time: formatClockTime(new Date(timer.endsAt), language)})}
+        </LiveText>
       </View>
       <View style={styles.controls}>
         <Button

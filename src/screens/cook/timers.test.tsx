@@ -102,6 +102,35 @@ describe('a timer', () => {
     expect(screen.getByRole('timer')).toHaveTextContent('07:00');
   });
 
+  it('asks for the permission only once', async () => {
+    const {notifications} = await startTimerWithoutPermission();
+    await pressButton('Cancel timer');
+
+    await pressButton(START_TIMER);
+
+    expect(notifications.permissionRequestCount).toBe(1);
+  });
+
+  it('brings Start cooking back to its step', async () => {
+    await startTimer();
+    await pressButton('Close');
+
+    await pressButton('Start cooking');
+
+    expect(screen.getByRole('heading', {name: 'Step 2 of 3'})).toBeOnTheScreen();
+  });
+
+  it('keeps the screen awake when it is opened from the Cook mode of another recipe', async () => {
+    const {screenWakeLock} = await startTimer();
+    await pressButton('Close');
+    await openRecipe('Pâte blanche');
+    await pressButton('Start cooking');
+
+    await pressButton(RUNNING_TIMER);
+
+    expect(screenWakeLock.isHeld).toBe(true);
+  });
+
   it('explains a refused permission', async () => {
     await startTimerWithoutPermission();
 
@@ -150,6 +179,14 @@ describe('a timer that ends', () => {
     expect(await notifications.listIds()).toHaveLength(1);
   });
 
+  it('in the foreground keeps its notification, which plays the sound', async () => {
+    const {notifications} = await startTimer();
+
+    await passMinutes(10);
+
+    expect(await notifications.listIds()).toHaveLength(1);
+  });
+
   it('can be started again once dismissed', async () => {
     await startTimer();
     await passMinutes(10);
@@ -176,6 +213,18 @@ describe('a tap on a notification', () => {
     const [notificationId = ''] = await notifications.listIds();
 
     await restartApp(() => notifications.tap(notificationId));
+
+    expect(screen.getByRole('heading', {name: 'Step 2 of 3'})).toBeOnTheScreen();
+  });
+
+  it('closes the sheet of the screen that it covers', async () => {
+    const {notifications} = await startTimer();
+    const [notificationId = ''] = await notifications.listIds();
+    await pressButton('Close');
+    await pressButton('More actions');
+
+    act(() => notifications.tap(notificationId));
+    await settleApp();
 
     expect(screen.getByRole('heading', {name: 'Step 2 of 3'})).toBeOnTheScreen();
   });

@@ -1,15 +1,19 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback} from 'react';
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect} from 'react';
 import {useAppDispatch} from '../../redux/hooks/storeHooks';
 import {setScreenAwake} from '../../redux/thunks/deviceThunks';
 
-/** Follows focus rather than mounting, because a stack keeps the screens under the top one mounted. */
+/**
+ * Follows focus, because a stack keeps covered screens mounted. Not `useFocusEffect`: when one Cook screen opens
+ * another, it runs the old screen's cleanup after the new screen's effect.
+ */
 export const useScreenAwake = () => {
   const dispatch = useAppDispatch();
-  useFocusEffect(
-    useCallback(() => {
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused) {
       void dispatch(setScreenAwake(true));
       return () => void dispatch(setScreenAwake(false));
-    }, [dispatch]),
-  );
+    }
+  }, [dispatch, isFocused]);
 };

@@ -26,17 +26,23 @@ const CategoryField = () => {
   const {actions} = useEditorStore();
   const selectedCategory = useEditorSelector(({content}) => content.form.category);
   return (
-    <ChipField label={t('editor.categoryTitle')}>
-      {CATEGORIES.map((category) => (
-        <Chip
-          key={category}
-          role="radio"
-          label={t(`editor.category.${category}`)}
-          isSelected={category === selectedCategory}
-          onPress={() => actions.choicesChanged({category})}
-        />
-      ))}
-    </ChipField>
+    <View>
+      {' '}
+      <ChipField label={t('editor.categoryTitle')}>
+        {CATEGORIES.map((category) => (
+          <Chip
+            key={category}
+            role="radio"
+            label={t(`editor.category.${category}`)}
+            isSelected={category === selectedCategory}
+            onPress={() => actions.choicesChanged({category})}
+          />
+        ))}
+      </ChipField>
+      <AppText variant="bodySmall" color="onSurfaceVariant">
+        {t('editor.otherCategoryHint')}
+      </AppText>
+    </View>
   );
 };
 

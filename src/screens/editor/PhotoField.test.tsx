@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {advanceTime, openTab, pressButton} from '../../../test/appActions';
+import {advanceTime, pressButton} from '../../../test/appActions';
 import {chooseRecipeAction, openNewRecipe, openOwnRecipe} from '../../../test/editorActions';
 
 const SAVED_PHOTO = 'photos/saved.jpg';
@@ -69,8 +69,6 @@ describe('the photo', () => {
     photos.hasPendingPhoto = true;
 
     await restartApp();
-    await openTab('My recipes');
-    await pressButton('Draft: Untitled recipe');
 
     expect(screen.getByRole('button', {name: 'Change photo'})).toBeEnabled();
     expect(files.paths).toEqual([GENERATED_PHOTO]);

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {AppBarAction} from '../../components/AppBar';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
@@ -35,14 +35,10 @@ const DiscardAction = ({hasSavedRecipe, onDiscard}: {hasSavedRecipe: boolean; on
   const hasDraft = useEditorSelector(selectHasDraft);
   const isPickingPhoto = useIsPickingPhoto();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
-  const openDialog = () => {
-    Keyboard.dismiss();
-    setIsDialogVisible(true);
-  };
   return (
     <>
       {hasDraft && !isPickingPhoto && (
-        <AppBarAction icon="trash-can-outline" label={t('draft.discard')} onPress={openDialog} />
+        <AppBarAction icon="trash-can-outline" label={t('draft.discard')} onPress={() => setIsDialogVisible(true)} />
       )}
       {isDialogVisible && (
         <DiscardDraftDialog
@@ -78,7 +74,7 @@ export const RecipeEditor = ({hasSavedRecipe, isResumed, navigation}: Props) => 
       title={t(hasSavedRecipe ? 'editor.editTitle' : 'editor.newTitle')}
       onClose={navigation.goBack}
       actions={<DiscardAction hasSavedRecipe={hasSavedRecipe} onDiscard={discardChanges} />}
-      avoidsKeyboard
+      keyboardBehavior="liftFooter"
       footer={<SaveButton onPress={saveRecipe} />}>
       <EditorPage>
         {hasSavedRecipe && isResumed && <Banner icon="history" message={t('draft.restored')} />}

@@ -36,7 +36,7 @@ describe('Save', () => {
     await advanceTime(1000);
     await pressButton('Back');
 
-    expect(screen.getByRole('button', {name: 'Sauce de maman, 24 h 30, Easy'})).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Sauce de maman, 24 h 30, Easy, My recipe'})).toBeOnTheScreen();
     expect(screen.queryByText(/Drafts|Unsaved changes/)).not.toBeOnTheScreen();
   });
 

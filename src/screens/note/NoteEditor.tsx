@@ -61,7 +61,7 @@ export const NoteEditor = ({recipeId, note}: Props) => {
       actions={
         note && <AppBarAction icon="trash-can-outline" label={t('note.delete')} onPress={() => void saveText('')} />
       }
-      avoidsKeyboard
+      keyboardBehavior="resize"
       footer={
         <Button
           label={t('common.save')}

@@ -63,7 +63,7 @@ export const OnlineSearchScreen = ({navigation}: StackScreenProps<'OnlineSearch'
   };
 
   return (
-    <Screen title={t('onlineSearch.title')} onBack={navigation.goBack} avoidsKeyboard>
+    <Screen title={t('onlineSearch.title')} onBack={navigation.goBack} keyboardBehavior="resize">
       <View style={styles.searchRow}>
         <View style={styles.field}>
           <SearchField

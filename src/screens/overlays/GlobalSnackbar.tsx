@@ -1,10 +1,11 @@
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {Portal} from 'react-native-paper';
 import Animated, {FadeInDown} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '../../components/AppText';
+import {LiveText} from '../../components/LiveText';
 import {Touchable} from '../../components/Touchable';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
 import {snackbarDismissed, type SnackbarMessage} from '../../redux/slices/snackbarSlice';
@@ -12,6 +13,8 @@ import {useAppTheme} from '../../styles/theme';
 import {MIN_TOUCH_SIZE, MOTION_DURATION_MS, radii, spacing} from '../../styles/tokens';
 
 const DISPLAY_DURATION_MS = 6000;
+// The action is last in the focus order.
+const SCREEN_READER_DURATION_MS = 20_000;
 // Clears the tab bar and the pinned footers.
 const BOTTOM_OFFSET = 88;
 
@@ -20,12 +23,14 @@ const Snackbar = ({message, action}: SnackbarMessage) => {
   const {colors} = useAppTheme();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(({isVisible, height}) => (isVisible ? height : 0));
+  const [isScreenReaderEnabled, setIsScreenReaderEnabled] = useState(false);
+  const durationMs = action && isScreenReaderEnabled ? SCREEN_READER_DURATION_MS : DISPLAY_DURATION_MS;
 
+  useEffect(() => void AccessibilityInfo.isScreenReaderEnabled().then(setIsScreenReaderEnabled), []);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-    const timeout = setTimeout(() => dispatch(snackbarDismissed()), DISPLAY_DURATION_MS);
+    const timeout = setTimeout(() => dispatch(snackbarDismissed()), durationMs);
     return () => clearTimeout(timeout);
-  }, [dispatch, message]);
+  }, [dispatch, durationMs]);
 
   return (
     <Portal>
@@ -33,9 +38,9 @@ const Snackbar = ({message, action}: SnackbarMessage) => {
         entering={FadeInDown.duration(MOTION_DURATION_MS)}
         style={[styles.frame, {bottom: BOTTOM_OFFSET + Math.max(insets.bottom, keyboardHeight)}]}>
         <View style={[styles.snackbar, {backgroundColor: colors.inverseSurface}]}>
-          <AppText role="alert" color="inverseOnSurface" style={styles.message}>
+          <LiveText role="alert" color="inverseOnSurface" style={styles.message}>
             {message}
-          </AppText>
+          </LiveText>
           {action && (
             <Touchable
               onPress={() => {

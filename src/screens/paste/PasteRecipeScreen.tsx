@@ -42,7 +42,7 @@ export const PasteRecipeScreen = ({navigation}: StackScreenProps<'PasteRecipe'>)
     <Screen
       title={t('paste.title')}
       onClose={navigation.goBack}
-      avoidsKeyboard
+      keyboardBehavior="resize"
       footer={
         <Button
           label={t('paste.convert')}

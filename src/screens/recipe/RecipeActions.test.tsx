@@ -35,7 +35,7 @@ describe('the actions of a recipe', () => {
     await chooseRecipeAction('Make it mine');
     await pressButton('Save');
 
-    expect(screen.getByText(/^My recipes/)).toBeOnTheScreen();
+    expect(screen.getByText(/^My recipe · /)).toBeOnTheScreen();
     expect(screen.getByText('Serve with')).toBeOnTheScreen();
     expect(files.paths).toEqual([CATALOG_PICTURE, expect.stringMatching(/^photos\/[\da-f-]{36}\.webp$/)]);
   });

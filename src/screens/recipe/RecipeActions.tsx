@@ -10,12 +10,13 @@ import {formatRecipeText} from '../../domain/sharing/formatRecipeText';
 import {useLanguage} from '../../i18n/i18n';
 import type {StackScreenProps} from '../../navigation/routes';
 import {useGetNoteQuery} from '../../redux/endpoints/noteEndpoints';
-import {useDeleteOwnRecipeMutation, useGetDraftsQuery} from '../../redux/endpoints/ownRecipeEndpoints';
+import {useDeleteOwnRecipeMutation} from '../../redux/endpoints/ownRecipeEndpoints';
 import {useGlossary} from '../../redux/endpoints/recipeEndpoints';
 import {useAppDispatch} from '../../redux/hooks/storeHooks';
 import {snackbarShown} from '../../redux/slices/snackbarSlice';
 import {shareText} from '../../redux/thunks/deviceThunks';
 import {copyRecipeToDraft} from '../../redux/thunks/ownRecipeThunks';
+import {useHasDraft} from './useHasDraft';
 
 const removeRecipeRoutes = (state: NavigationState, recipeId: string) => {
   const routes = state.routes.filter(({params}) => !(params && 'recipeId' in params && params.recipeId === recipeId));
@@ -37,10 +38,7 @@ export const RecipeActions = ({recipe, servings, navigation}: Props) => {
   const recipeId = recipe.id;
   const isOwnRecipe = recipe.source !== 'catalog';
   const {data: note} = useGetNoteQuery(recipeId);
-  const {hasDraft} = useGetDraftsQuery(undefined, {
-    skip: !isOwnRecipe,
-    selectFromResult: ({data}) => ({hasDraft: data?.some((draft) => draft.recipeId === recipeId)}),
-  });
+  const hasDraft = useHasDraft(recipe);
   const [deleteOwnRecipe] = useDeleteOwnRecipeMutation();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const [isDeleteDialogVisible, setIsDeleteDialogVisible] = useState(false);

@@ -15,6 +15,7 @@ import type {Recipe} from '../../domain/recipe/recipe';
 import type {StackScreenProps} from '../../navigation/routes';
 import {useGetNoteQuery} from '../../redux/endpoints/noteEndpoints';
 import {useGetAccompanimentsQuery} from '../../redux/endpoints/recipeEndpoints';
+import {useTimers} from '../../redux/endpoints/timerEndpoints';
 import {useSetting} from '../../redux/hooks/storeHooks';
 import {useFavorite} from '../../redux/hooks/useFavorite';
 import {useIngredientLines} from '../../redux/hooks/useIngredientLines';
@@ -24,6 +25,7 @@ import {RecipeActions} from './RecipeActions';
 import {RecipeCredit} from './RecipeCredit';
 import {RecipeIntroduction} from './RecipeIntroduction';
 import {StepList} from './StepList';
+import {useHasDraft} from './useHasDraft';
 
 const PICTURE_ASPECT_RATIO = 1.45;
 const PLACEHOLDER_ASPECT_RATIO = 2.6;
@@ -44,6 +46,8 @@ export const RecipeDetail = ({recipe, plannedServings, navigation}: Props) => {
   const servings = chosenServings ?? householdSize ?? recipe.servings;
   const ingredientLines = useIngredientLines(recipe, servings);
   const checklist = useChecklist();
+  const hasDraft = useHasDraft(recipe);
+  const latestTimer = useTimers().findLast((timer) => timer.recipeId === recipeId);
   const favoriteProps = useFavorite(recipe);
   const {data: note} = useGetNoteQuery(recipeId);
   const {data: accompaniments = []} = useGetAccompanimentsQuery(recipeId);
@@ -52,6 +56,14 @@ export const RecipeDetail = ({recipe, plannedServings, navigation}: Props) => {
     useWindowDimensions().width / (recipe.photoPath === null ? PLACEHOLDER_ASPECT_RATIO : PICTURE_ASPECT_RATIO);
   const [isNameScrolledOut, setIsNameScrolledOut] = useState(false);
   const openNoteEditor = () => navigation.navigate('Note', {recipeId});
+  // With a timer running, the dish is already on the stove.
+  const startCooking = () =>
+    navigation.navigate('Cook', {
+      recipeId,
+      servings,
+      stepIndex: latestTimer?.stepIndex ?? 0,
+      checkedIndexes: checklist.checkedIndexes,
+    });
 
   return (
     <Screen
@@ -61,21 +73,26 @@ export const RecipeDetail = ({recipe, plannedServings, navigation}: Props) => {
       footer={
         <>
           <AddToPlanButton recipe={recipe} servings={servings} navigation={navigation} />
-          <Button
-            icon="chef-hat"
-            label={t('recipe.startCooking')}
-            onPress={() => navigation.navigate('Cook', {recipeId, servings, stepIndex: 0})}
-            style={styles.cookButton}
-          />
+          <Button icon="chef-hat" label={t('recipe.startCooking')} onPress={startCooking} style={styles.cookButton} />
         </>
       }>
       <ScrollView
         onScroll={({nativeEvent}) => setIsNameScrolledOut(nativeEvent.contentOffset.y > pictureHeight + NAME_OFFSET)}
-        scrollEventThrottle={64}>
+        scrollEventThrottle={16}>
         <RecipePicture recipe={recipe} iconSize={64} style={{height: pictureHeight}} />
         <FavoriteButton {...favoriteProps} />
         <View style={styles.content}>
           {recipe.archivedAt !== null && <Banner icon="archive-outline" message={t('recipe.archivedBanner')} />}
+          {hasDraft && (
+            <Banner
+              icon="history"
+              message={t('draft.pending')}
+              action={{
+                label: t('recipeActions.resumeEditing'),
+                onPress: () => navigation.navigate('RecipeEditor', {recipeId}),
+              }}
+            />
+          )}
           <RecipeIntroduction recipe={recipe} />
           <View style={styles.section}>
             <SectionHeader title={t('ingredients.title')}>

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {openRecipe, openTab, pressButton, pressElement} from '../../../test/appActions';
+import {enterText, openRecipe, openTab, pressButton, pressElement} from '../../../test/appActions';
+import {chooseRecipeAction, openOwnRecipe} from '../../../test/editorActions';
 import {renderApp} from '../../../test/renderApp';
 
 describe('the recipe screen', () => {
@@ -64,6 +65,17 @@ describe('the recipe screen', () => {
     await openRecipe('Pâte blanche');
 
     expect(screen.getByRole('checkbox', {name: '500 g farine de maïs'})).toBeOnTheScreen();
+  });
+
+  it('leads to the unsaved changes of an own recipe', async () => {
+    await openOwnRecipe();
+    await chooseRecipeAction('Edit');
+    await enterText('Name', 'Sauce de mémé');
+    await pressButton('Close');
+
+    await pressButton('Finish my changes');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sauce de mémé');
   });
 
   it('shows the banner on an archived favorite', async () => {

@@ -33,7 +33,7 @@ export const RecipePickerScreen = ({navigation, route}: StackScreenProps<'Recipe
     <Screen
       title={t('search.pickerTitle', {slot: t(`mealSlot.${slot}`), day: formatDay(date, language)})}
       onClose={navigation.goBack}
-      avoidsKeyboard>
+      keyboardBehavior="resize">
       <RecipeSearch onRecipePress={pickRecipe} />
     </Screen>
   );

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
 import {Chip, ChipGroup} from '../../components/Chip';
+import {LiveText} from '../../components/LiveText';
 import {SEARCH_MODES, type Search, type SearchFilters} from '../../domain/search/search';
 import {spacing} from '../../styles/tokens';
 import {ChipScroller} from './ChipScroller';
@@ -49,9 +49,9 @@ export const SearchControls = ({search, displayedSearch, totalCount, onSearchCha
         />
       )}
       <View style={styles.toolbar}>
-        <AppText aria-live="polite" variant="bodySmall" color="onSurfaceVariant" style={styles.count}>
+        <LiveText variant="bodySmall" color="onSurfaceVariant" style={styles.count}>
           {t('search.resultCount', {count: totalCount})}
-        </AppText>
+        </LiveText>
         <SortButton sortOrder={search.sortOrder} onSortOrderChange={(sortOrder) => onSearchChange({sortOrder})} />
         <FilterButton
           filters={search.filters}

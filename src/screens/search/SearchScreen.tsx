@@ -24,7 +24,7 @@ export const SearchScreen = ({navigation, route}: TabScreenProps<'Search'>) => {
   }, [category, navigation]);
 
   return (
-    <Screen title={t('tabs.Search')} avoidsKeyboard>
+    <Screen title={t('tabs.Search')} keyboardBehavior="resize">
       <RecipeSearch key={resetCount} initialFilters={category && {categories: [category]}} onRecipePress={openRecipe} />
     </Screen>
   );

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {DownloadProgress} from '../../components/DownloadProgress';
+import {LiveText} from '../../components/LiveText';
 import type {CatalogImportResult} from '../../domain/catalog/catalogMeta';
 import {useGetCatalogMetaQuery} from '../../redux/endpoints/recipeEndpoints';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
@@ -66,12 +67,9 @@ export const CatalogUpdateRow = () => {
           <DownloadProgress progress={download.progress} />
         ) : (
           hasAsked && (
-            <AppText
-              role="alert"
-              aria-live="polite"
-              color={download.result?.status === 'failed' ? 'error' : 'secondary'}>
+            <LiveText role="alert" color={download.result?.status === 'failed' ? 'error' : 'secondary'}>
               {formatStatus(t, download, Boolean(catalogMeta))}
-            </AppText>
+            </LiveText>
           )
         )}
       </View>

@@ -128,6 +128,21 @@ describe('Delete all my data', () => {
     expect(screen.queryAllByText('Sauce de maman')).toHaveLength(expectedCount);
   });
 
+  it('ignores the second tap of a double tap, which lands on the dialog', async () => {
+    await openConfirmation();
+
+    fireEvent.press(screen.getByRole('button', {name: 'Delete everything'}));
+    await settleApp();
+
+    expect(screen.getByRole('heading', {name: 'Delete everything?'})).toBeOnTheScreen();
+  });
+
+  it('hides the screen from screen readers while it asks', async () => {
+    await openConfirmation();
+
+    expect(screen.queryByRole('heading', {name: 'Settings'})).toBeNull();
+  });
+
   it('cancels the notification of a running timer', async () => {
     const {notifications, restartApp} = await renderApp();
     await openRecipe('Gboma dessi');

@@ -78,7 +78,7 @@ export const ShoppingListScreen = ({route, navigation}: StackScreenProps<'Shoppi
     <Screen
       title={t('shopping.title')}
       onBack={navigation.goBack}
-      avoidsKeyboard
+      keyboardBehavior="resize"
       actions={
         checkedCount < lines.length && (
           <AppBarAction icon="share-variant-outline" label={t('shopping.share')} onPress={shareList} />
