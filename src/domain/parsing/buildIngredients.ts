@@ -3,13 +3,14 @@ import type {ListLine} from './classifyLines';
 import {foldText} from './cleanText';
 import {removeTrailingSymbols} from './lineMarkers';
 import {hasQuantity, parseIngredientText} from './parseIngredientLine';
+import {readAmount} from './readAmount';
 import {isPreparationNote} from './recipeVocabulary';
 
 // A comma between digits is a decimal separator. Parentheses are matched only to be skipped.
 const LIST_SEPARATORS = /\([^()]{0,200}\)|[;•]|,(?!\d)|, /g;
-// "Sel, poivre" stays one ingredient, as its author wrote it.
-const MIN_BARE_LIST_ITEM_COUNT = 4;
-const PART_LABEL = /^(?:pour|for) [^:,]{2,40}: ?/;
+const MIN_UNMARKED_LIST_ITEM_COUNT = 4;
+const SALT_AND_SEASONING = /^(?:sel et|salt and) /i;
+const PART_LABEL = /^(?:epice|condiment|assaisonnement|spice|seasoning)s? ?: ?(?=.*,)|^(?:pour|for) [^:,]{2,40}: ?/;
 
 /** Splits at the separators outside parentheses, and keeps a note such as "finement hachés" with its ingredient. */
 const splitList = (text: string): string[] => {
@@ -43,12 +44,21 @@ const splitLastItem = (items: string[]): string[] => {
     : [...items.slice(0, -1), first, second].filter((item) => item !== '');
 };
 
+/** Rewrites "riz + viande + sel" with commas. Between bare measures, "/" and "+" make a conversion or a sum instead. */
+const replaceSymbolSeparators = (text: string): string => {
+  const parts = text.split(/ [/+] /);
+  return parts.length > 2 && parts.every((part) => readAmount(part)?.rest !== '') ? parts.join(', ') : text;
+};
+
 const splitIngredients = (text: string, {isInline, marker}: ListLine): string[] => {
-  const items = splitList(text);
+  const items = splitList(replaceSymbolSeparators(text));
+  // With one quantity, the rest is more often a remark: "1 poulet, de préférence bicyclette".
   const isList =
     isInline ||
-    (marker === null && items.length >= MIN_BARE_LIST_ITEM_COUNT) ||
-    (items.length > 1 && items.filter(hasQuantity).length > 1);
+    SALT_AND_SEASONING.test(text) ||
+    (marker === null && items.length >= MIN_UNMARKED_LIST_ITEM_COUNT) ||
+    (items.length > 1 && !text.includes(':') && items.filter(hasQuantity).length !== 1) ||
+    items.filter(hasQuantity).length > 1;
   return isList ? splitLastItem(items) : [text];
 };
 

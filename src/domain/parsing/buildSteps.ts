@@ -3,6 +3,7 @@ import type {ListLine} from './classifyLines';
 import {foldText} from './cleanText';
 import {proposeTimer} from './readDuration';
 import {startsWithInstruction} from './recipeVocabulary';
+import {splitSentences} from './splitProse';
 
 interface StepGroup {
   firstLine: ListLine;
@@ -14,8 +15,6 @@ const MIN_WRAPPED_LINE_LENGTH = 30;
 const SENTENCE_END = /[.!?…;]$/;
 const UNFINISHED_END =
   /(?:,|\b(?:de|du|des|le|la|les|un|une|et|ou|a|au|en|dans|avec|puis|pendant|the|an|and|or|of|to|in|with|for|until))$/;
-const SENTENCE_BREAK = /[.!?] (?=[A-ZÀ-Ý])/g;
-const ABBREVIATION_END = /\b(?:c|s|env|th|ex|cf|approx|tbsp|tsp|oz|mme|m)$/i;
 
 const startsInLowercase = (text: string): boolean => text.charAt(0) !== text.charAt(0).toUpperCase();
 
@@ -72,20 +71,16 @@ const groupLines = (lines: ListLine[]): StepGroup[] => {
   return groups;
 };
 
-const splitSentences = (text: string): string[] => {
-  const breakIndexes = Array.from(text.matchAll(SENTENCE_BREAK), ({index}) => index)
-    .filter((index) => !ABBREVIATION_END.test(foldText(text.slice(Math.max(0, index - 8), index))))
-    .map((index) => index + 2);
-  return [0, ...breakIndexes].map((start, index) => text.slice(start, breakIndexes[index]).trim());
-};
-
 /** A sub-heading is put before its first step, except one that covers all the steps, which goes to the description. */
 export const buildSteps = (lines: ListLine[]): {steps: StepContent[]; descriptionLines: string[]} => {
   const groups = groupLines(readBareNumbers(lines));
   const hasSeveralParts = groups.slice(1).some(({firstLine}) => firstLine.subheading !== null);
   const texts = groups.flatMap(({firstLine: {subheading, marker}, parts}) => {
     const text = (hasSeveralParts && subheading !== null ? `${subheading} : ` : '') + parts.join('');
-    return groups.length === 1 && marker === null ? splitSentences(text) : [text];
+    const sentences = marker === 'number' ? [text] : splitSentences(text);
+    // A step has one timer.
+    const hasSeveralTimers = sentences.filter((sentence) => proposeTimer(sentence) !== null).length > 1;
+    return hasSeveralTimers || (groups.length === 1 && marker === null) ? sentences : [text];
   });
   return {
     steps: texts.map((text) => ({text, timerMin: proposeTimer(text)})),

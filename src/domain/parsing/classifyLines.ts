@@ -7,6 +7,7 @@ import {
   containsInstruction,
   countWords,
   hasWords,
+  isChatNoise,
   isClosing,
   isGreeting,
   startsWithInstruction,
@@ -47,8 +48,16 @@ const isSubheading = ({text, marker, isEmphasized}: TextLine): boolean =>
   !hasQuantity(text) &&
   !startsWithInstruction(text);
 
-const isAside = ({text, marker}: TextLine): boolean =>
-  marker !== 'number' && (isClosing(text) || METADATA.test(foldText(text)) || matchHeading(text)?.section === 'notes');
+const isQuestion = ({text, marker}: TextLine): boolean =>
+  marker !== 'bullet' && removeTrailingSymbols(text).endsWith('?') && !startsWithInstruction(text);
+
+const isAside = (line: TextLine): boolean =>
+  line.marker !== 'number' &&
+  (isClosing(line.text) ||
+    isChatNoise(line.text) ||
+    isQuestion(line) ||
+    METADATA.test(foldText(line.text)) ||
+    matchHeading(line.text)?.section === 'notes');
 
 const isSentence = ({text}: TextLine): boolean =>
   countWords(text) >= MIN_SENTENCE_WORD_COUNT &&

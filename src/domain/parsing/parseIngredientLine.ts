@@ -5,7 +5,7 @@ import {readUnit} from './parseUnit';
 import {readAmount, type AmountToken} from './readAmount';
 import {NUMBER_START, readRange} from './readNumber';
 import {isPreparationNote} from './recipeVocabulary';
-import {UNIT_MODIFIER} from './unitVocabulary';
+import {PRICE_UNIT, UNIT_MODIFIER} from './unitVocabulary';
 
 // A longer line is prose. The limit also bounds the search for a quantity after the name.
 const MAX_PARSED_LINE_LENGTH = 400;
@@ -78,7 +78,9 @@ const parseTrailingAmountAt = (line: string, index: number): IngredientContent |
   const amountText = line.slice(index).replace(/^x ?/i, '');
   const token = FALSE_QUANTITY.test(foldText(amountText)) ? null : readAmount(amountText);
   const separator = NAME_SEPARATOR.exec(foldText(head))?.[0] ?? '';
-  const name = head.slice(0, head.length - separator.length).trim();
+  const label = head.slice(0, head.length - separator.length).trim();
+  // "Tomates de 500 F" is an amount, whereas "poulet de 2 kg" is a size.
+  const name = token?.amount.unit === PRICE_UNIT ? label.replace(/ (?:de|pour)$/i, '') : label;
   if (!token || name === '' || name.includes('(') || DESCRIBING_WORD.test(foldText(name))) {
     return null;
   }

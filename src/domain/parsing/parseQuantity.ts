@@ -1,6 +1,7 @@
 import {cleanLine, foldText} from './cleanText';
 import {parseUnit} from './parseUnit';
 import {readRange, type NumberToken, type RangeToken} from './readNumber';
+import {PRICE_UNIT} from './unitVocabulary';
 
 export const MAX_QUANTITY = 100_000;
 
@@ -11,9 +12,10 @@ export type QuantityResult =
   | {status: 'empty'}
   | {status: 'invalid'; error: QuantityError};
 
-/** Three digits after a separator are thousands with g and ml ("1,000 g"), and decimals otherwise ("1,250 kg"). */
+/** Three digits after a separator are thousands with g, ml and prices ("1,000 g"), and decimals otherwise ("1,250 kg"). */
 export const evaluateRange = ({min, max}: Omit<RangeToken, 'rest'>, unit: string | null): QuantityResult => {
-  const getValue = (token: NumberToken) => (unit === 'g' || unit === 'ml' ? token.thousandsValue : token.value);
+  const getValue = (token: NumberToken) =>
+    ['g', 'ml', PRICE_UNIT].includes(unit ?? '') ? token.thousandsValue : token.value;
   const quantity = getValue(min);
   const quantityMax = getValue(max ?? min);
   if (quantity <= 0) {

@@ -1,16 +1,20 @@
 import type {RecipeDraft} from '../recipe/recipe';
 import {NAME_LENGTH_RANGE} from '../recipe/recipeLimits';
 import {buildDraft} from './buildDraft';
-import {foldText} from './cleanText';
+import {cleanLine, foldText} from './cleanText';
 import {extractFigures} from './extractFigures';
 import {removeTrailingSymbols} from './lineMarkers';
 import {hasQuantity} from './parseIngredientLine';
 import {parseSharedText} from './parseSharedText';
 import {readTextLines, splitMessageLines, type TextLine} from './readTextLines';
-import {hasWords, isGreeting, isUnambiguousInstruction} from './recipeVocabulary';
+import {hasWords, isChatNoise, isGreeting, isUnambiguousInstruction} from './recipeVocabulary';
+import {splitProse} from './splitProse';
 
-const TITLE_LABEL = /^(?:recette(?: du jour)?|recipe|titre|title|nom|name) ?: ?/;
+const TITLE_LABEL = /^(?:recette(?: du jour)?|recipe|titre|title|nom|name|objet|subject) ?: ?(?:recette (?!d))?/;
 const NON_TITLE = /^(?:pour (?:la |le |les |l')|for the |https?:|recette$|recipe$)|: ?\S|\?$/;
+// A conversation copied without its timestamps.
+const SPEAKER_PREFIX = /^(?:moi|me|maman|mama|mum(?:my)?|mom|papa|mémé|(?:tata|tantie|aunty|auntie)(?: \S+)?) ?: /i;
+const DASHED_HEADING = /^(ingr[ée]dients?|method|pr[ée]paration) [-–] /i;
 const ORIGIN_LINE = /^(?:(?:source|lien|link) ?: ?)?(https:\/\/\S+)$/i;
 
 const getTitleText = ({text}: TextLine): string => {
@@ -21,7 +25,11 @@ const getTitleText = ({text}: TextLine): string => {
 const isTitleCandidate = (line: TextLine): boolean => {
   const title = getTitleText(line);
   return (
-    hasWords(title) && title.length <= NAME_LENGTH_RANGE.max && !isGreeting(title) && !NON_TITLE.test(foldText(title))
+    hasWords(title) &&
+    title.length <= NAME_LENGTH_RANGE.max &&
+    !isGreeting(title) &&
+    !isChatNoise(title) &&
+    !NON_TITLE.test(foldText(title))
   );
 };
 
@@ -41,8 +49,15 @@ const findTitleLine = (lines: TextLine[]): TextLine | undefined => {
   return markedTitle ?? candidates[0];
 };
 
+const readMessage = (rawLines: string[]): TextLine[] => {
+  const texts = rawLines.map((line) => cleanLine(line).replace(SPEAKER_PREFIX, '').replace(DASHED_HEADING, '$1: '));
+  const lines = readTextLines(texts);
+  const proseTexts = lines.some(({heading}) => heading === 'ingredients') ? texts : splitProse(texts);
+  return proseTexts.every((text, index) => text === texts[index]) ? lines : readTextLines(proseTexts);
+};
+
 const parseFreeText = (rawLines: string[]): RecipeDraft => {
-  const lines = readTextLines(rawLines);
+  const lines = readMessage(rawLines);
   const titleLine = findTitleLine(lines);
   const originLine = lines.find(({text}) => ORIGIN_LINE.test(text));
   const bodyLines = lines

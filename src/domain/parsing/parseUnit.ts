@@ -1,9 +1,9 @@
 import {STANDARD_UNITS, type StandardUnit} from '../quantity/units';
 import {cleanLine, foldText} from './cleanText';
-import {EXACT_UNIT, OTHER_UNIT, STANDARD_UNIT_PATTERNS} from './unitVocabulary';
+import {EXACT_UNIT, OTHER_UNIT, PRICE_UNIT, PRICE_UNIT_PATTERN, STANDARD_UNIT_PATTERNS} from './unitVocabulary';
 
 export interface UnitToken {
-  standardUnit: StandardUnit | null;
+  standardUnit: StandardUnit | typeof PRICE_UNIT | null;
   /** False for a count or a container, whose size varies. */
   isExact: boolean;
   rest: string;
@@ -14,6 +14,7 @@ const compileUnitPattern = (pattern: string) => new RegExp(`^(?:${pattern})(?![a
 
 const UNIT_FORMS = [
   ...STANDARD_UNITS.map((unit) => ({pattern: STANDARD_UNIT_PATTERNS[unit], standardUnit: unit, isExact: true})),
+  {pattern: PRICE_UNIT_PATTERN, standardUnit: PRICE_UNIT, isExact: true} as const,
   {pattern: `${EXACT_UNIT}|c(?!\\.? ?a )`, standardUnit: null, isExact: true},
   {pattern: OTHER_UNIT, standardUnit: null, isExact: false},
 ].map((form) => ({...form, pattern: compileUnitPattern(form.pattern)}));

@@ -34,7 +34,7 @@ const PACKAGE_SIZE_FORMS = [
   new RegExp(`^ (\\d[\\d.,]{0,5}[ -]?(?:k?g|[mc]?l|oz\\.?|ounces?|lbs?|pound))(?= ${CONTAINER_UNIT}\\b)`),
 ];
 const COUNT_BEFORE_PACKAGE_SIZE = new RegExp(`^\\d(?= \\d{3} ?(?:g|ml) ${CONTAINER_UNIT}\\b)`);
-const HALF_AFTER_UNIT = /^ (?:et demie?|and a half|(?:et )?(?:1\/2|½))(?= |$)/;
+const HALF_AFTER_UNIT = /^(?: et demie?| and a half|(?: et)? ?(?:1\/2|½))(?= |$)/;
 const GRAMS_AFTER_KILOGRAMS = /^ ?(\d{3})(?= d[e']|$)/;
 
 /** Applies `pattern` to the folded text, and returns the original text of the match and of what follows. */

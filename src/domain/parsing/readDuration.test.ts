@@ -23,6 +23,8 @@ describe('proposeTimer', () => {
     ['Rest for half an hour', 30],
     ['Bake 1 hour and 15 minutes', 75],
     ['Simmer an hour and a half', 90],
+    ['Fry the other onion for 3 mins, add the blend and cook 20 mins', 20],
+    ['Cuire 20 min à la cocotte, ou 1 h à la marmite', 20],
     ['Cook 5 more minutes', 5],
   ])('proposes for %p a timer of %p minutes', (text, minutes) => {
     expect(proposeTimer(text)).toBe(minutes);

@@ -19,6 +19,8 @@ const MINUTES_AFTER_HOURS = /^(?:,? ?(?:et |and )?([0-5]?\d) ?(?:minutes?|mins?|
 const NUMBER_STARTS = new RegExp(NUMBER_START, 'g');
 /** Intervals and clock times are not something to count down. */
 const NON_TIMER_PREFIX = /\b(?:toutes les|tous les|chaque|every|vers) $/;
+/** After a first duration: the end of its range, or an alternative to it. */
+const ALTERNATIVE_PREFIX = /(?:\b(?:a|to|ou|or|voire) |- ?|\()$/;
 const MAX_DURATION_LENGTH = 80;
 
 const readMinutesAfterHours = (foldedText: string): DurationToken => {
@@ -52,20 +54,23 @@ export const readDuration = (foldedText: string): DurationToken | null => {
   return {minutes: Math.round(min.value * 60) + (max ? 0 : extra.minutes), rest: extra.rest};
 };
 
-/** The first duration of a step that a timer can count, in minutes. */
+/** The longest duration of a step that a timer can count, in minutes. */
 export const proposeTimer = (stepText: string): number | null => {
   const foldedText = foldText(stepText);
+  let longestMinutes: number | null = null;
   let endIndex = 0;
   for (const {index} of foldedText.matchAll(NUMBER_STARTS)) {
     const candidate = foldedText.slice(index, index + MAX_DURATION_LENGTH);
     const duration = index < endIndex ? null : readDuration(candidate);
     if (duration) {
       endIndex = index + candidate.length - duration.rest.length;
+      const prefix = foldedText.slice(Math.max(0, index - 12), index);
       const isInRange = duration.minutes >= TIMER_MINUTES_RANGE.min && duration.minutes <= TIMER_MINUTES_RANGE.max;
-      if (isInRange && !NON_TIMER_PREFIX.test(foldedText.slice(Math.max(0, index - 12), index))) {
-        return duration.minutes;
+      const isAlternative: boolean = longestMinutes !== null && ALTERNATIVE_PREFIX.test(prefix);
+      if (isInRange && !isAlternative && !NON_TIMER_PREFIX.test(prefix)) {
+        longestMinutes = Math.max(longestMinutes ?? 0, duration.minutes);
       }
     }
   }
-  return null;
+  return longestMinutes;
 };

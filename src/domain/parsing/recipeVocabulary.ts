@@ -12,16 +12,17 @@ const STEPS_HEADING = buildAlternation(
   '(?:(?:mode|methode|etapes)_de_(?:la_)?)?preparation etapes?(?:_a_suivre)? instructions? methode? directions?',
   "procedures? procede realisation cuisson recette steps marche_a_suivre mode_(?:operatoire|de_cuisson|d'emploi) deroulement",
   'cooking_(?:instructions|directions|method|steps) comment_(?:faire|preparer|proceder) how_to_(?:make|prepare|cook)(?:_it)?',
+  'what_to_do',
 );
 const NOTES_HEADING = buildAlternation(
   'notes? n\\.?b\\.? p\\.?s\\.? astuces? conseils? remarques? variantes? service accompagnements? conservation tips?',
   'variations? serving(?:_suggestions?)? storage nutrition ustensiles? materiel equipment',
 );
 const HEADING_QUALIFIER =
-  '(?: (?:necessaires?|needed|list|principaux)|(,? (?:pour|for|de|du|des|of|et|and|tips,?) [^:.]{1,50}| ?\\([^)]{1,50}\\)))?';
+  '(?: (?:necessaires?|needed|list|principaux)|(,? (?:pour|for|de|du|des|of|et|and|tips,?) [^:.,]{1,50}| ?\\([^)]{1,50}\\)))?';
 
 const compileHeading = (heading: string) =>
-  new RegExp(`^(?:liste des |(?:voici )?les |la |the )?${heading}${HEADING_QUALIFIER} ?(?::+ ?|[-.?]?$)`);
+  new RegExp(`^(?:liste des |(?:voici )?les |voici |la |the )?${heading}${HEADING_QUALIFIER} ?(?::+ ?|[-.?]?$)`);
 
 /** Group 1 is a qualifier that names a part of the dish: "Ingrédients pour la sauce". */
 export const HEADING_PATTERNS: [Section, RegExp][] = [
@@ -36,17 +37,26 @@ export const INLINE_BREAK = new RegExp(
   'g',
 );
 
+/** Introduces a list of ingredients inside a sentence. */
+export const INGREDIENTS_LEAD_IN = new RegExp(
+  `\\b${buildAlternation(
+    "il_(?:vous_|te_|nous_)?faut(?:dra)? (?:tu_as|tu_auras|vous_avez|vous_aurez|on_a)_besoin_d[e']",
+    "(?:you|u)(?:'ll|_will|_go)?_need tu_achetes achete[rz] prevoir prevoyez j'utilise get",
+    '(?:les_|the_)?ingredients_(?:sont|are)',
+  )}(?: aussi| juste| just)? ?:? ?`,
+);
+
 const FRENCH_VERB_STEM = buildAlternation(
   'ajout arros assaisonn baiss brais broy cass chauff cisel continu coup couvr decoup deglac delay demoul depos dispos',
   'dor ebouillant ecaill ecras egoutt eminc emiett enfourn enlev epluch etal faconn farin ferm filtr form fouett frott',
   'gout grill hach incorpor laiss lav malax marin melang mijot mix mouill nettoy pass pel pil plac plong poivr port',
   'prechauff prepar press rajout rap rectifi recouvr remu reserv retir retourn rinc sal saupoudr tamis tourn tranch',
-  'tremp vers vid',
+  'roul tremp tri vers vid',
 );
 const FRENCH_VERB = buildAlternation(
   `${FRENCH_VERB_STEM}e[rz] faire faites fais (?:re)?met(?:tre|tez|s) cui(?:re|sez) serv(?:ir|ez) sers batt(?:re|ez)`,
   'couvrir garnir frire bouillir redui(?:re|sez) petri(?:r|ssez) blanchi(?:r|ssez) prendre prenez prends ajoute laisse verse',
-  `lave remue (?:on|tu)_(?:les?_|y_)?(?:${FRENCH_VERB_STEM}es?|fai[st]|mets?|ser[st]|cuit|prends?)`,
+  `lave remue (?:on|tu|je)_(?:les?_|y_)?(?:${FRENCH_VERB_STEM}es?|fai[st]|mets?|ser[st]|cui[st]|prends?)`,
 );
 const ENGLISH_VERB = buildAlternation(
   'add allow bake beat blend boil bring chop combine cook cover crush cut dice dissolve drain fold fry garnish grate',
@@ -67,21 +77,29 @@ const UNAMBIGUOUS_INSTRUCTION = new RegExp(`^(?:${FRENCH_VERB}\\b|${ENGLISH_VERB
 const INNER_INSTRUCTION = new RegExp(`(?<!\\b(?:a|pour)) ${FRENCH_VERB} `);
 const GREETING = new RegExp(
   `^${buildAlternation(
-    'bonjour bonsoir salut coucou cc bjr slt hello hi hey good_(?:morning|afternoon|evening) voici voila tiens here',
+    'bonjour bonsoir salut coucou cc bjr bsr slt hello hi hey good_(?:morning|afternoon|evening) voici voila tiens here',
     'comme_promis (?:message_)?transfere forwarded',
   )}\\b`,
 );
 const CLOSING = new RegExp(
   `^${buildAlternation(
     "(?:et_)?bon(?:ne)?_(?:appetit|app|degustation) (?:et_)?voila c'est_pret regale[sz] merci bisous? bises enjoy thanks?",
-    'partage_depuis shared_from',
+    'partage_depuis shared_from envoye_de(?:puis)? sent_from love_you let_me_know dis[_-]moi likez',
   )}\\b.{0,40}$|^#\\w`,
+);
+// What a copied conversation holds besides the recipe: a media placeholder, a deletion notice or a reply.
+const CHAT_NOISE = new RegExp(
+  `^<[^>]*>$|^(?:photo|video|message vocal|voice message)[ (\\d:)]*$|\\b(?:omitted|omise?s?|absente?|deleted|supprime)\\.?$|^${buildAlternation(
+    "ok(?:ay)? d'accord dac oui yes super lol mdr",
+  )}\\b[^\\d]{0,15}$`,
 );
 const PREPARATION_NOTE = new RegExp(
   `^${buildAlternation(
-    '\\w+ment \\w+ly bien tres en ou or plus pour for to about environ selon au a de sans if such at facultatif optional',
+    // Not "piment", which ends like an adverb, nor the partitive of "de la potasse".
+    "\\w+[em]ment de(?!_l[a'])",
+    '\\w+ly bien tres en ou or plus pour for to about environ selon au a sans if such at facultatif optional',
     '(?:hach|eminc|coup|rap|ecras|pel|epluch|lav|pil|mix|egoutt|cisel|nettoy|decoup|grill|tremp|tamis|vid|ecaill)ee?s?',
-    '(?:fondu|battu|moulu|cuit|mur|entier)e?s? cut torn beaten ground \\w{2,}ed(?=$|_(?:and|in|into|or|with|overnight)\\b)',
+    '(?:fondu|battu|moulu|cuit|mur|entier|seche|fume)e?s? frais fraiches? cut torn beaten ground \\w{2,}ed(?=$|_(?:and|in|into|or|with|overnight)\\b)',
   )}\\b`,
 );
 
@@ -89,6 +107,7 @@ export const startsWithInstruction = (text: string): boolean => INSTRUCTION_STAR
 export const isUnambiguousInstruction = (text: string): boolean => UNAMBIGUOUS_INSTRUCTION.test(foldText(text));
 export const containsInstruction = (text: string): boolean => INNER_INSTRUCTION.test(foldText(text));
 export const isGreeting = (text: string): boolean => GREETING.test(foldText(text));
+export const isChatNoise = (text: string): boolean => CHAT_NOISE.test(foldText(text));
 export const isClosing = (text: string): boolean => CLOSING.test(foldText(text));
 /** "finement hachés", "to taste": the end of the previous ingredient rather than a new one. */
 export const isPreparationNote = (text: string): boolean => PREPARATION_NOTE.test(foldText(text));

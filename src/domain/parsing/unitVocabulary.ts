@@ -18,6 +18,10 @@ export const STANDARD_UNIT_PATTERNS: Record<StandardUnit, string> = {
   l: 'lit(?:re|er)s?|ltrs?|lt|l',
 };
 
+/** In West Africa, produce is also bought by price. */
+export const PRICE_UNIT = 'FCFA';
+export const PRICE_UNIT_PATTERN = '(?:francs?|frs?|f)(?:\\.? ?cfa)?|cfa|xof';
+
 /** Units of a fixed size: a second measure after one of them is a conversion, not the size of a package. */
 export const EXACT_UNIT = buildAlternation(
   'fl\\.?_?oz fluid_ounces? ounces? onces? oz pounds? livres? lbs? cups? tasses?(?:_a_(?:cafe|the))? pints? quarts? qts?',
@@ -33,8 +37,10 @@ export const OTHER_UNIT = buildAlternation(
   "verres?_a_(?:moutarde|eau|the|vin|liqueur) pots?_(?:de|a)_yaourt(?=_d[e']) cuill?ere?e?s?(?:_a_dessert)?",
   ...COUNT_UNITS.map(({singular, plural}) => foldText(`${plural} ${singular}`)),
   CONTAINER_UNIT,
-  // Market measures of West Africa, where produce is also bought by price.
-  'tongolos? tohoungolos? sogolos? tas mesures? gobelets? calebasses? bassines? dericas? mudus? olonkas? fcfa cfa francs? frs? f',
+  // Market measures of West Africa.
+  'tongolos? tohoungolos? sogolos? tas mesures? gobelets? calebasses? bassines? dericas? mudus? olonkas?',
+  'cuvettes? bidons? naira cedis? (?:milk_cup|margarine_tin|paint|finger|thumb|ball)s?(?=_of_)',
+  "(?:bouts?|darnes?|doigts?|mains?|plateaux?|regimes?)(?=_d[e'])",
   "(?:noix|noisettes?)(?=_de_(?:beurre|margarine)) filets?(?=_d(?:'huile|e_(?:citron|vinaigre|jus|miel)))",
   'traits? pointes?(?:_de_couteau)? rondelles? rouleaux? tablettes? plaquettes? carres? grappes? doses? bouchons? cm',
   '(?:dessert_?|cooking_)?spoon(?:ful)?s? ladles? mugs? scoops? drops? knobs? splash(?:es)? sheets? ribs? ears? bulbs?',
