@@ -1,7 +1,9 @@
 import type {Language} from '../language/language';
 import {formatUnit} from '../quantity/units';
 import type {IngredientContent, Recipe, RecipeDraft, Step} from '../recipe/recipe';
+import {DURATION_MINUTES_RANGE} from '../recipe/recipeLimits';
 import {formatQuantityInput} from './formatQuantityInput';
+import {proposeCategory} from './proposeCategory';
 import type {EditorContent, IngredientRow, RecipeForm, StepRow} from './recipeForm';
 
 const DEFAULT_SERVINGS = 4;
@@ -38,12 +40,19 @@ const buildIngredientRows = (ingredients: IngredientContent[], language: Languag
 const buildStepRows = (steps: (Omit<Step, 'id'> & {id?: string})[]): StepRow[] =>
   steps.map(({id, text, timerMin}, index) => ({id: id ?? `step-${index}`, text, timerMin: formatMinutes(timerMin)}));
 
+/** The sum of the step timers, for a draft that gives neither time. A preparation time may already include them. */
+const proposeCookMin = ({prepMin, steps}: RecipeDraft): number | null => {
+  const timerSum = steps.reduce((sum, {timerMin}) => sum + (timerMin ?? 0), 0);
+  return prepMin === null && timerSum <= DURATION_MINUTES_RANGE.max ? timerSum : null;
+};
+
 /** Keeps all of a pasted or imported recipe, even beyond the limits that Save applies. */
 export const buildImportedForm = (draft: RecipeDraft, language: Language): RecipeForm => ({
   ...EMPTY_FORM,
   name: draft.name,
+  category: proposeCategory(draft.name) ?? EMPTY_FORM.category,
   prepMin: formatMinutes(draft.prepMin),
-  cookMin: formatMinutes(draft.cookMin),
+  cookMin: formatMinutes(draft.cookMin ?? proposeCookMin(draft)),
   servings: String(draft.servings ?? DEFAULT_SERVINGS),
   description: draft.description ?? '',
   ingredients: draft.ingredients.length > 0 ? buildIngredientRows(draft.ingredients, language) : EMPTY_FORM.ingredients,

@@ -50,6 +50,15 @@ describe('parseRecipeForm', () => {
     ['blank optional fields as null', {region: ' ', description: '\n'}, {region: null, description: null}],
     ['thousands of grams', withIngredient('1,000', 'g'), {ingredients: [{quantity: 1000, unit: 'g'}]}],
     ['a spelled-out unit', withIngredient('1', 'cuillère à soupe'), {ingredients: [{unit: 'tbsp'}]}],
+    [
+      'a whole line in the name field',
+      withIngredient('', '', '2 cups flour'),
+      {ingredients: [{quantity: 2, unit: 'cup', name: 'flour'}]},
+    ],
+    ['a number that describes the name', withIngredient('', '', 'farine type 55'), {ingredients: [{quantity: null}]}],
+    ['a unit in the quantity field', withIngredient('500g'), {ingredients: [{quantity: 500, unit: 'g', name: 'riz'}]}],
+    ['a unit in both fields', withIngredient('1,5 kg', 'kilos'), {ingredients: [{quantity: 1.5, unit: 'kg'}]}],
+    ['a price', withIngredient('1.000', 'f'), {ingredients: [{quantity: 1000, unit: 'FCFA'}]}],
     ['a cleared timer as none', withStep('Mijoter.', ''), {steps: [{timerMin: null}]}],
     ['two lines as one step', withStep('Laver.\r\nCouper.'), {steps: [{text: 'Laver.\nCouper.'}]}],
     ['no blank row', {steps: [buildBlankStepRow('blank'), ...FORM.steps]}, {steps: RECIPE.steps}],
@@ -81,6 +90,7 @@ describe('parseRecipeForm', () => {
     ['ingredients', 'noIngredient', withIngredient(' ', '', '')],
     ['ingredients', 'tooManyIngredients', withIngredientCount(101)],
     ['row.quantity', 'notANumber', withIngredient('beaucoup')],
+    ['row.quantity', 'notANumber', withIngredient('500g', 'kg')],
     ['row.quantity', 'reversedRange', withIngredient('3-2')],
     ['row.name', 'noIngredientName', withIngredient('2', '', ' ')],
     ['steps', 'noStep', {steps: []}],
@@ -110,6 +120,30 @@ describe('the form of pasted text', () => {
     ['*Ingrédients*\n🌶️ 2 piments', {name: '', ingredients: [{quantity: '2', name: 'piments'}]}],
   ])('is filled from %j', (text, expected) => {
     expect(buildImportedForm(parseRecipeText(text), 'fr')).toMatchObject(expected);
+  });
+
+  it.each([
+    ['Sauce gombo de mémé', 'sauce'],
+    ["Mum's stew", 'sauce'],
+    ['Gboma dessi', 'sauce'],
+    ['Rice and stew', 'everyday'],
+    ['Spaghetti sauce tomate', 'everyday'],
+    ['Poisson braisé', 'grill'],
+    ['Puff puff', 'other'],
+    ['Jus d’ananas', 'other'],
+    ['Poulet au jus', 'everyday'],
+  ])('proposes for %p the category %s', (name, category) => {
+    expect(buildImportedForm(parseRecipeText(name), 'fr')).toMatchObject({name, category});
+  });
+
+  it.each([
+    ['1. Frire 10 min\n2. Saler\n3. Mijoter 20 min', '30'],
+    ['Cuisson : 45 min\n1. Frire 10 min', '45'],
+    ['Préparation : 40 min\n1. Mariner 30 min', ''],
+    ['1. Saler', ''],
+    ['1. Tremper 10 h\n2. Laisser 10 h\n3. Cuire 5 h', ''],
+  ])('proposes for %j the cooking time %p', (text, cookMin) => {
+    expect(buildImportedForm(parseRecipeText(text), 'fr').cookMin).toBe(cookMin);
   });
 
   it('keeps everything beyond the limits', () => {

@@ -1,6 +1,9 @@
 import {cleanLine, splitLines} from '../parsing/cleanText';
+import {parseIngredientText} from '../parsing/parseIngredientLine';
 import {parseQuantity, type QuantityError} from '../parsing/parseQuantity';
 import {parseUnit} from '../parsing/parseUnit';
+import {readAmount} from '../parsing/readAmount';
+import type {Amount} from '../quantity/amount';
 import type {Course, IngredientContent, RecipeInput, Step} from '../recipe/recipe';
 import {
   DURATION_MINUTES_RANGE,
@@ -64,17 +67,31 @@ const readName = (text: string, errors: FormError[]): string => {
   return name;
 };
 
-const readIngredient = (row: IngredientRow, errors: FormError[]): IngredientContent => {
+const readRowAmount = (row: IngredientRow, errors: FormError[]): Amount => {
+  const unit = parseUnit(row.unit);
   const result = parseQuantity(row.quantity, row.unit);
+  if (result.status === 'parsed') {
+    return {quantity: result.quantity, quantityMax: result.quantityMax, unit};
+  }
   if (result.status === 'invalid') {
+    // "500g" in the quantity field is unambiguous, unless the unit field names another unit.
+    const token = readAmount(cleanLine(row.quantity));
+    if (token?.rest === '' && token.notes.length === 0 && (unit === null || unit === token.amount.unit)) {
+      return token.amount;
+    }
     errors.push({fieldKey: `${row.id}.quantity`, reason: result.error});
   }
+  return {quantity: null, quantityMax: null, unit};
+};
+
+const readIngredient = (row: IngredientRow, errors: FormError[]): IngredientContent => {
+  const amount = readRowAmount(row, errors);
   const name = cleanLine(row.name);
   if (name === '') {
     errors.push({fieldKey: `${row.id}.name`, reason: 'noIngredientName'});
   }
-  const {quantity, quantityMax} = result.status === 'parsed' ? result : {quantity: null, quantityMax: null};
-  return {quantity, quantityMax, unit: parseUnit(row.unit), name};
+  // A whole line typed in the name field would otherwise never be scaled.
+  return amount.quantity === null && amount.unit === null ? parseIngredientText(name) : {...amount, name};
 };
 
 const readStep = (row: StepRow, errors: FormError[]): Step => {
