@@ -16,7 +16,8 @@ import {
   type ProposalContext,
 } from './proposeMeals';
 
-const LUNCH_SLOT = {...MONDAY_LUNCH, moment: 'lunch'} as const;
+const LUNCH_SLOT = {...MONDAY_LUNCH, moment: 'lunch', isTimeLimited: true} as const;
+const MONDAY_MORNING = `${MONDAY}T08:00`;
 
 const buildCandidate = (id: string, overrides: Partial<Candidate> = {}): Candidate => ({
   ...buildRecipe({id, category: 'everyday'}),
@@ -46,13 +47,28 @@ describe('listOpenSlots', () => {
   it('lists the empty slots from today on', () => {
     const entries = [buildPlanEntry({date: '2027-01-16'})];
 
-    expect(listOpenSlots(MONDAY, '2027-01-15', entries)).toEqual([
+    expect(listOpenSlots(MONDAY, '2027-01-15T08:00', entries)).toMatchObject([
       {date: '2027-01-15', slot: 'lunch', moment: 'lunch'},
       {date: '2027-01-15', slot: 'dinner', moment: 'quickDinner'},
       {date: '2027-01-16', slot: 'dinner', moment: 'lunch'},
       {date: '2027-01-17', slot: 'lunch', moment: 'festive'},
       {date: '2027-01-17', slot: 'dinner', moment: 'lunch'},
     ]);
+  });
+
+  it.each([
+    ['13:59', ['lunch', 'dinner']],
+    ['14:00', ['dinner']],
+    ['20:59', ['dinner']],
+    ['21:00', []],
+  ])('on Sunday at %s, lists %j', (time, expectedSlots) => {
+    expect(listOpenSlots(MONDAY, `2027-01-17T${time}`, []).map(({slot}) => slot)).toEqual(expectedSlots);
+  });
+
+  it('limits the time of today’s meals on a weekend', () => {
+    const openSlots = listOpenSlots(MONDAY, '2027-01-16T11:00', []);
+
+    expect(openSlots.map(({isTimeLimited}) => isTimeLimited)).toEqual([true, true, false, false]);
   });
 });
 
@@ -66,7 +82,7 @@ describe('proposeMeals on the real catalog', () => {
     const randomStreams = fc.sample(fc.infiniteStream(fc.noBias(fc.nat(999))), {seed: 1, numRuns: 50});
     weeks = randomStreams.map((stream) =>
       proposeMeals(
-        listOpenSlots(MONDAY, MONDAY, []),
+        listOpenSlots(MONDAY, MONDAY_MORNING, []),
         buildContext(candidates, {getRandomValue: () => stream.next().value / 1000}),
       ),
     );
@@ -86,6 +102,26 @@ describe('proposeMeals on the real catalog', () => {
     expect(Math.max(...dinners.flatMap(({main, side}) => [main.totalMin, side?.totalMin ?? 0]))).toBeLessThanOrEqual(
       45,
     );
+  });
+
+  it('keeps weekday lunches, with their side dishes, within 135 minutes', () => {
+    const lunches = weeks.flat().filter(({date, slot}) => slot === 'lunch' && date < '2027-01-16');
+
+    expect(lunches.filter(({main, side}) => Math.max(main.totalMin, side?.totalMin ?? 0) > 135)).toEqual([]);
+  });
+
+  it('serves every grill and fried dish with a side dish', () => {
+    const proposals = weeks.flat().filter(({main}) => main.category === 'grill' || main.id.endsWith('-frit'));
+
+    expect(new Set(proposals.map(({side}) => side?.course))).toEqual(new Set(['side']));
+  });
+
+  it('repeats no side dish within a day', () => {
+    const keys = weeks.flatMap((week, index) =>
+      week.flatMap(({date, side}) => (side ? `${index} ${date} ${side.id}` : [])),
+    );
+
+    expect(new Set(keys).size).toBe(keys.length);
   });
 
   it('proposes a festive dish for Sunday lunch only', () => {
@@ -119,7 +155,7 @@ describe('proposeMeals', () => {
     const entries = [buildPlanEntry({recipeId: 'planned'})];
     const context = buildContext([buildCandidate('planned'), buildCandidate('other')], {entries});
 
-    const proposals = proposeMeals(listOpenSlots(MONDAY, MONDAY, entries), context);
+    const proposals = proposeMeals(listOpenSlots(MONDAY, MONDAY_MORNING, entries), context);
 
     expect(proposals.map(({main}) => main.id)).toEqual(['other']);
   });

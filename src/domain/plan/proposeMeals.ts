@@ -1,7 +1,8 @@
+import {parseISO} from 'date-fns/parseISO';
 import {matchesMoment, type Moment} from '../recipe/moment';
 import type {Recipe, RecipeSummary} from '../recipe/recipe';
-import {listWeekDates} from './planDates';
-import {isSameSlot, MEAL_SLOTS, type DatedSlot, type PlanEntry} from './planEntry';
+import {listWeekDates, toLocalDate} from './planDates';
+import {isSameSlot, MEAL_SLOTS, type DatedSlot, type MealSlot, type PlanEntry} from './planEntry';
 
 /** An unarchived main course or side dish. */
 export interface Candidate extends RecipeSummary, Pick<Recipe, 'course' | 'servings' | 'servedWith'> {
@@ -11,6 +12,8 @@ export interface Candidate extends RecipeSummary, Pick<Recipe, 'course' | 'servi
 
 interface OpenSlot extends DatedSlot {
   moment: Moment;
+  /** A weekday lunch or one of today's meals, which leaves no time for soaking or a long marinade. */
+  isTimeLimited: boolean;
 }
 
 export interface Proposal extends OpenSlot {
@@ -33,21 +36,35 @@ const FAVORITE_WEIGHT = 3;
 const BENINESE_WEIGHT = 2;
 const SATURDAY_INDEX = 5;
 const SUNDAY_INDEX = 6;
+const MEAL_END_HOURS: Record<MealSlot, number> = {lunch: 14, dinner: 21};
+// A limit of two hours would exclude akassa, an everyday side dish.
+const TIME_LIMIT_MINUTES = 135;
 // Most quick dishes also suit a lunch, so the slots with the fewest candidates draw first.
 const MOMENT_DRAW_ORDER: Moment[] = ['festive', 'quickDinner', 'lunch'];
 
-const getMoment = (dayIndex: number, slot: DatedSlot['slot']): Moment => {
+const getMoment = (dayIndex: number, slot: MealSlot): Moment => {
   if (slot === 'dinner') {
     return dayIndex < SATURDAY_INDEX ? 'quickDinner' : 'lunch';
   }
   return dayIndex === SUNDAY_INDEX ? 'festive' : 'lunch';
 };
 
-/** The week's empty slots from `today` on, in order. */
-export const listOpenSlots = (weekStart: string, today: string, entries: PlanEntry[]): OpenSlot[] =>
-  listWeekDates(weekStart)
-    .flatMap((date, dayIndex) => MEAL_SLOTS.map((slot) => ({date, slot, moment: getMoment(dayIndex, slot)})))
-    .filter((openSlot) => openSlot.date >= today && !entries.some((entry) => isSameSlot(entry, openSlot)));
+/** The week's empty slots whose meal is not over at the ISO `timestamp`, in order. */
+export const listOpenSlots = (weekStart: string, timestamp: string, entries: PlanEntry[]): OpenSlot[] => {
+  const now = parseISO(timestamp);
+  const today = toLocalDate(now);
+  return listWeekDates(weekStart)
+    .flatMap((date, dayIndex) =>
+      MEAL_SLOTS.map((slot) => ({
+        date,
+        slot,
+        moment: getMoment(dayIndex, slot),
+        isTimeLimited: date === today || (slot === 'lunch' && dayIndex < SATURDAY_INDEX),
+      })),
+    )
+    .filter(({date, slot}) => date > today || (date === today && now.getHours() < MEAL_END_HOURS[slot]))
+    .filter((openSlot) => !entries.some((entry) => isSameSlot(entry, openSlot)));
+};
 
 const getWeight = ({isFavorite, isBeninese}: Candidate): number =>
   (isFavorite ? FAVORITE_WEIGHT : 1) * (isBeninese ? BENINESE_WEIGHT : 1);
@@ -65,52 +82,71 @@ const drawCandidate = (pools: Candidate[][], {getRandomValue}: ProposalContext):
   return null;
 };
 
-/** Empty for a dish that is not a sauce. */
-const listSides = ({category, servedWith}: Candidate, {candidates}: ProposalContext): Candidate[] => {
-  if (category !== 'sauce') {
-    return [];
-  }
-  const findSides = (ids: string[]) => candidates.filter(({id, course}) => course === 'side' && ids.includes(id));
-  const ownSides = findSides(servedWith);
-  // An own recipe names no side dish, so it takes one that goes with another sauce.
-  return ownSides.length > 0
-    ? ownSides
-    : findSides(candidates.flatMap((candidate) => (candidate.category === 'sauce' ? candidate.servedWith : [])));
+/** Returns a function that lists the side dishes of a main course. */
+const createSideFinder = (candidates: Candidate[]): ((main: Candidate) => Candidate[]) => {
+  const sidesById = new Map(candidates.filter(({course}) => course === 'side').map((side) => [side.id, side]));
+  const findSides = (ids: string[]) => [...new Set(ids)].flatMap((id) => sidesById.get(id) ?? []);
+  // A sauce or a grill is never a whole meal, so one that names no side dish takes those of its category.
+  const fallbackSides = new Map<string, Candidate[]>(
+    ['sauce', 'grill'].map((category) => [
+      category,
+      findSides(
+        candidates.filter((candidate) => candidate.category === category).flatMap(({servedWith}) => servedWith),
+      ),
+    ]),
+  );
+  return ({category, servedWith}) => {
+    const ownSides = findSides(servedWith);
+    return ownSides.length > 0 ? ownSides : (fallbackSides.get(category) ?? []);
+  };
 };
 
-/** A dinner is quick only if its side dish is too. */
-const isSideSuitable = (side: Candidate, moment: Moment): boolean =>
-  moment !== 'quickDinner' || matchesMoment({...side, course: 'main'}, moment);
+/** Applies to a main course and to its side dish alike. */
+const isQuickEnough = (dish: Candidate, {moment, isTimeLimited}: OpenSlot): boolean =>
+  moment === 'quickDinner'
+    ? matchesMoment({...dish, course: 'main'}, moment)
+    : !isTimeLimited || dish.totalMin <= TIME_LIMIT_MINUTES;
 
-const isMainSuitable = (main: Candidate, moment: Moment, context: ProposalContext): boolean => {
-  if (!matchesMoment(main, moment)) {
-    return false;
-  }
-  const sides = moment === 'quickDinner' ? listSides(main, context) : [];
-  return sides.length === 0 || sides.some((side) => isSideSuitable(side, moment));
-};
+/** The entries of the day of `openSlot`, and the side dish proposed for its other meal. */
+const listSameDayIds = (openSlot: OpenSlot, weekProposals: Proposal[], entries: PlanEntry[]): string[] => [
+  ...entries.filter(({date}) => date === openSlot.date).map(({recipeId}) => recipeId),
+  ...weekProposals
+    .filter(({date, slot}) => date === openSlot.date && slot !== openSlot.slot)
+    .flatMap(({side}) => side?.id ?? []),
+];
 
 const drawProposal = (
-  {date, slot, moment}: OpenSlot,
+  openSlot: OpenSlot,
   rejectedIds: string[],
   weekProposals: Proposal[],
   context: ProposalContext,
 ): Proposal | null => {
+  const listSides = createSideFinder(context.candidates);
+  const sameDayIds = listSameDayIds(openSlot, weekProposals, context.entries);
+  const isSideSuitable = (side: Candidate) => isQuickEnough(side, openSlot) && !sameDayIds.includes(side.id);
+  const hasSuitableSides = (candidate: Candidate) => {
+    const sides = listSides(candidate);
+    return sides.length === 0 || sides.some(isSideSuitable);
+  };
   const usedIds = new Set([
     ...context.entries.map(({recipeId}) => recipeId),
     ...weekProposals.map(({main}) => main.id),
   ]);
   const unused = context.candidates.filter(({id, course}) => course === 'main' && !usedIds.has(id));
-  const suitable = unused.filter((candidate) => isMainSuitable(candidate, moment, context));
-  const excludeRejected = (pool: Candidate[]) => pool.filter(({id}) => !rejectedIds.includes(id));
+  const matching = unused.filter((dish) => matchesMoment(dish, openSlot.moment) && isQuickEnough(dish, openSlot));
   // A small collection has no dish for some moments; any main course is then better than none.
-  const main = drawCandidate([excludeRejected(suitable), suitable, excludeRejected(unused), unused], context);
+  const pools = [matching.filter(hasSuitableSides), matching, unused];
+  const main = drawCandidate(
+    pools.flatMap((pool) => [pool.filter(({id}) => !rejectedIds.includes(id)), pool]),
+    context,
+  );
   if (!main) {
     return null;
   }
-  const sides = listSides(main, context);
-  const side = drawCandidate([sides.filter((candidate) => isSideSuitable(candidate, moment)), sides], context);
-  return {date, slot, moment, main, side, rejectedIds, isDropped: false};
+  const sides = listSides(main);
+  const quickSides = sides.filter((dish) => isQuickEnough(dish, openSlot));
+  const side = drawCandidate([sides.filter(isSideSuitable), quickSides, sides], context);
+  return {...openSlot, main, side, rejectedIds, isDropped: false};
 };
 
 /** One proposal for each of `openSlots`, in order, for as long as there are main courses that the week lacks. */

@@ -17,7 +17,6 @@ import {
 import type {StackScreenProps} from '../../navigation/routes';
 import {useFillEmptySlotsMutation} from '../../redux/endpoints/planEndpoints';
 import {useAppDispatch, useSetting} from '../../redux/hooks/storeHooks';
-import {useToday} from '../../redux/hooks/useToday';
 import {snackbarShown} from '../../redux/slices/snackbarSlice';
 import {ProposalList} from './ProposalList';
 
@@ -31,11 +30,11 @@ interface Props {
 export const WeekProposal = ({weekPlan: {weekStart, dishes}, candidates, navigation}: Props) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const today = useToday();
+  const [openedAt] = useState(() => new Date().toISOString());
   const householdSize = useSetting('householdSize');
   const [fillEmptySlots, {isLoading: isSaving}] = useFillEmptySlotsMutation();
   const context = {candidates, entries: dishes, getRandomValue: Math.random};
-  const openSlots = listOpenSlots(weekStart, today, dishes);
+  const openSlots = listOpenSlots(weekStart, openedAt, dishes);
   const [proposals, setProposals] = useState(() => proposeMeals(openSlots, context));
   const keptCount = proposals.filter(({isDropped}) => !isDropped).length;
 
