@@ -19,7 +19,9 @@ export const formatShoppingText = (
       heading: getHeading(id),
       lines: lines
         .filter(({isChecked}) => !isChecked)
-        .map(({name, amountText}) => (amountText === '' ? name : `${name} (${amountText})`)),
+        .map(({name, amountText, partialPurchase}) =>
+          amountText === '' ? name : `${name} (${partialPurchase?.remainingText ?? amountText})`,
+        ),
     })),
     language,
   );

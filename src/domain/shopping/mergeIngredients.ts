@@ -3,6 +3,7 @@ import {scaleAmount} from '../quantity/amount';
 import {isPluralQuantity} from '../quantity/units';
 import type {IngredientContent} from '../recipe/recipe';
 import {getNameKey} from '../text/normalizeText';
+import {removeQualifiers} from './removeQualifiers';
 import {sumAmounts, type MeasuredAmount, type Totals} from './sumAmounts';
 
 /** An ingredient of a planned dish, at the recipe's own servings. */
@@ -68,9 +69,17 @@ const groupByNameKey = (ingredients: PlannedIngredient[]) => {
   return [...groups];
 };
 
+/** A name that the glossary has is already that of a product. */
+const groupByProduct = (ingredients: PlannedIngredient[], glossary: Glossary) =>
+  groupByNameKey(
+    groupByNameKey(ingredients).flatMap(([key, group]) =>
+      Object.hasOwn(glossary, key) ? group : group.map(removeQualifiers),
+    ),
+  );
+
 /** One line for each ingredient except water, at the planned servings, in alphabetical order. */
 export const mergeIngredients = (ingredients: PlannedIngredient[], glossary: Glossary): MergedLine[] =>
-  groupByNameKey(ingredients)
+  groupByProduct(ingredients, glossary)
     .filter(([key]) => !TAP_WATER_KEY.test(key))
     .sort(([firstKey], [secondKey]) => (firstKey < secondKey ? -1 : 1))
     .map(([key, group]) => {

@@ -3,7 +3,7 @@ import type {Language} from '../language/language';
 import {formatAmount} from '../quantity/amount';
 import {capitalizeText} from '../text/capitalizeText';
 import type {MergedLine, PlannedIngredient} from './mergeIngredients';
-import type {Totals} from './sumAmounts';
+import {splitAmounts, type MeasuredAmount, type Totals} from './sumAmounts';
 
 export const MAX_ITEM_NAME_LENGTH = 80;
 
@@ -36,6 +36,8 @@ export interface ShoppingLine {
   name: string;
   /** "1,25 kg + 1 bol"; empty without a quantity. */
   amountText: string;
+  /** Set on a line that has grown since it was checked. */
+  partialPurchase: {boughtText: string; remainingText: string} | null;
   recipeNamesText: string;
   isChecked: boolean;
   origin: {kind: 'plan'; totals: Totals} | {kind: 'item'; item: ShoppingItem};
@@ -58,18 +60,29 @@ export const buildShoppingSections = (
   language: Language,
 ): ShoppingSection[] => {
   const checkedTotalsByKey = new Map(checks.map(({lineKey, totals}) => [lineKey, totals]));
-  const toPlanLine = ({key, name, amounts, totals, recipeNames}: MergedLine): ShoppingLine => ({
-    key,
-    name: capitalizeText(name),
-    amountText: amounts.map((amount) => formatAmount(amount, language)).join(' + '),
-    recipeNamesText: recipeNames.join(', '),
-    isChecked: isCovered(totals, checkedTotalsByKey.get(key)),
-    origin: {kind: 'plan', totals},
-  });
+  const formatAmounts = (amounts: MeasuredAmount[]) =>
+    amounts.map((amount) => formatAmount(amount, language)).join(' + ');
+  const toPlanLine = ({key, name, amounts, totals, recipeNames}: MergedLine): ShoppingLine => {
+    const checkedTotals = checkedTotalsByKey.get(key);
+    const isChecked = isCovered(totals, checkedTotals);
+    const parts = checkedTotals && !isChecked ? splitAmounts(amounts, checkedTotals) : null;
+    return {
+      key,
+      name: capitalizeText(name),
+      amountText: formatAmounts(amounts),
+      partialPurchase: parts?.bought.length
+        ? {boughtText: formatAmounts(parts.bought), remainingText: formatAmounts(parts.remaining)}
+        : null,
+      recipeNamesText: recipeNames.join(', '),
+      isChecked,
+      origin: {kind: 'plan', totals},
+    };
+  };
   const toItemLine = (item: ShoppingItem): ShoppingLine => ({
     key: item.id,
     name: item.name,
     amountText: '',
+    partialPurchase: null,
     recipeNamesText: '',
     isChecked: item.isChecked,
     origin: {kind: 'item', item},

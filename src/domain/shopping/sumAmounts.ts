@@ -1,5 +1,5 @@
+import {PRICE_UNIT} from '../parsing/unitVocabulary';
 import type {Amount} from '../quantity/amount';
-import {roundQuantity} from '../quantity/formatQuantity';
 import {findCountUnit} from '../quantity/units';
 import {getNameKey} from '../text/normalizeText';
 
@@ -17,8 +17,15 @@ const METRIC_UNITS = new Map([
   ['l', {baseUnit: 'ml', largestUnit: 'l', factor: 1000}],
 ]);
 const LARGEST_UNIT_FACTOR = 1000;
-// From this many g or ml, decimals mean nothing at a market.
-const MIN_ROUNDED_BASE_QUANTITY = 10;
+// In g or ml, largest first.
+const METRIC_INCREMENTS = [
+  {minTotal: 2000, increment: 100},
+  {minTotal: 1000, increment: 50},
+  {minTotal: 100, increment: 10},
+  {minTotal: 20, increment: 5},
+];
+// The smallest coin in common use.
+const PRICE_INCREMENT = 25;
 // These count units measure a loose product, whereas a "botte" or a "gousse" is bought whole.
 const MEASURING_UNITS = ['bol', 'louche', 'tasse', 'verre', 'bowl', 'cup', 'glass'];
 
@@ -33,12 +40,21 @@ const isWholeItem = (unit: string | null): boolean => {
   return unit === null || (countUnit !== undefined && !MEASURING_UNITS.includes(countUnit.singular));
 };
 
-const roundTotal = (total: number, unit: string | null): number => {
-  if (isWholeItem(unit)) {
-    // Three thirds must make 1, whatever their binary error.
-    return Math.ceil(roundQuantity(total));
+const getIncrement = (total: number, unit: string | null): number => {
+  if (findMetricUnit(unit)) {
+    return METRIC_INCREMENTS.find(({minTotal}) => total >= minTotal)?.increment ?? 1;
   }
-  return findMetricUnit(unit) && total >= MIN_ROUNDED_BASE_QUANTITY ? Math.round(total) : roundQuantity(total);
+  if (unit === PRICE_UNIT) {
+    return PRICE_INCREMENT;
+  }
+  return isWholeItem(unit) || unit === 'tbsp' || unit === 'tsp' ? 1 : 0.25;
+};
+
+/** Rounds up to a quantity that can be bought. */
+const roundTotal = (total: number, unit: string | null): number => {
+  const increment = getIncrement(total, unit);
+  // Three thirds must make 1, whatever their binary error.
+  return Math.ceil(Number((total / increment).toPrecision(12))) * increment;
 };
 
 const sumGroup = (amounts: MeasuredAmount[]): {amount: MeasuredAmount; total: number} => {
@@ -75,4 +91,23 @@ export const sumAmounts = (amounts: Amount[]): {amounts: MeasuredAmount[]; total
     amounts: sums.map(({amount}) => amount),
     totals: Object.fromEntries(sums.map(({groupKey, total}) => [groupKey, total])),
   };
+};
+
+/** Divides summed `amounts` into what `boughtTotals` covers and what is left to buy. */
+export const splitAmounts = (
+  amounts: MeasuredAmount[],
+  boughtTotals: Totals,
+): {bought: MeasuredAmount[]; remaining: MeasuredAmount[]} => {
+  const bought: MeasuredAmount[] = [];
+  const remaining: MeasuredAmount[] = [];
+  for (const {quantity, quantityMax, unit} of amounts) {
+    // A part of "1,25 kg" reads better as "250 g" than as "0,25 kg".
+    const partUnit = getFactor(unit) === LARGEST_UNIT_FACTOR ? getGroupKey(unit) : unit;
+    const toAmounts = (total: number) =>
+      total > 0 ? [sumGroup([{quantity: total / getFactor(partUnit), quantityMax: null, unit: partUnit}]).amount] : [];
+    const boughtTotal = boughtTotals[getGroupKey(unit)] ?? 0;
+    bought.push(...toAmounts(boughtTotal));
+    remaining.push(...toAmounts(roundTotal((quantityMax ?? quantity) * getFactor(unit), unit) - boughtTotal));
+  }
+  return {bought, remaining};
 };

@@ -46,7 +46,9 @@ describe('the shopping list', () => {
     await pressButton('Save');
 
     await pressButton('Shopping list');
-    expect(screen.getByRole('checkbox', {name: 'Feuilles de gboma, 625 g'})).not.toBeChecked();
+    expect(
+      screen.getByRole('checkbox', {name: 'Feuilles de gboma, 630 g, Already in the basket: 500 g'}),
+    ).not.toBeChecked();
   });
 
   it('restores a removed item, still checked, on Undo', async () => {

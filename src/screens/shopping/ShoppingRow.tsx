@@ -22,7 +22,8 @@ export const ShoppingRow = ({weekStart, line, isFirst, isLast}: Props) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {colors} = useAppTheme();
-  const {name, amountText, recipeNamesText, isChecked, origin} = line;
+  const {name, amountText, partialPurchase, recipeNamesText, isChecked, origin} = line;
+  const boughtText = partialPurchase ? t('shopping.alreadyBought', {amount: partialPurchase.boughtText}) : '';
   return (
     <View
       style={[
@@ -33,7 +34,7 @@ export const ShoppingRow = ({weekStart, line, isFirst, isLast}: Props) => {
       ]}>
       <Touchable
         role="checkbox"
-        aria-label={amountText === '' ? name : `${name}, ${amountText}`}
+        aria-label={[name, amountText, boughtText].filter((text) => text !== '').join(', ')}
         accessibilityHint={recipeNamesText}
         aria-checked={isChecked}
         onPress={() => dispatch(toggleShoppingLine(weekStart, line))}
@@ -49,6 +50,11 @@ export const ShoppingRow = ({weekStart, line, isFirst, isLast}: Props) => {
             style={isChecked && styles.checkedName}>
             {name}
           </AppText>
+          {boughtText !== '' && (
+            <AppText variant="bodySmall" color="primary">
+              {boughtText}
+            </AppText>
+          )}
           {recipeNamesText !== '' && (
             <AppText variant="bodySmall" color="onSurfaceVariant" numberOfLines={2}>
               {recipeNamesText}
