@@ -1,6 +1,6 @@
 name: Igname pilée
 description: De l’igname bouillie, pilée toute chaude jusqu’à devenir souple et élastique. À Savalou, elle est la reine de la fête de l’igname nouvelle, à la mi-août.
-aliases: [Agoun, Agou, Agǔ, Sokoro, Tchokourou, Iyán, Foufou d’igname]
+aliases: [Agoun, Agou, Agǔ, Sokoro, Tchokourou, Iyán, Foufou d’igname, Pounded yam, Yam fufu]
 country: Bénin
 region: Collines et Borgou
 category: festive

@@ -1,6 +1,6 @@
 name: Aloko
 description: Des tranches de plantain mûr, fondantes au milieu et caramélisées sur les bords. Le Bénin partage avec la Côte d’Ivoire cet accompagnement dont il ne reste jamais rien.
-aliases: [Alloco, Dòdò, Bananes plantains frites]
+aliases: [Alloco, Dòdò, Bananes plantains frites, Fried plantain]
 country: Bénin
 region: Sud
 category: other

@@ -1,6 +1,6 @@
 name: Ata
 description: "Les beignets de haricot de quatre heures, croustillants dehors et aérés dedans. Il n’y a pas de levure : c’est le battage qui les fait gonfler."
-aliases: [Aklà, Àkàrà, Beignets de haricot, Gaou]
+aliases: [Aklà, Àkàrà, Beignets de haricot, Gaou, Bean fritters]
 country: Bénin
 category: other
 course: snack

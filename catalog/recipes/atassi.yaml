@@ -1,6 +1,6 @@
 name: Atassi
 description: Riz et haricots cuisent dans la même marmite, et l’on fait la queue dès le matin pour en avoir. Au Nord, où on l’appelle watché, des feuilles de sorgho lui donnent sa teinte rosée.
-aliases: [Watché, Ouaké, Waakye, Ayimolou]
+aliases: [Watché, Ouaké, Waakye, Ayimolou, Rice and beans]
 country: Bénin
 category: everyday
 course: main

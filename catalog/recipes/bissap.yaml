@@ -1,6 +1,6 @@
 name: Jus de bissap
 description: Rouge rubis, acidulé et parfumé de menthe, le jus d’hibiscus est de toutes les fêtes. Servez-le aussi froid que possible.
-aliases: [Bissap, Bisap, Jus d’hibiscus, Zobo]
+aliases: [Bissap, Bisap, Jus d’hibiscus, Zobo, Hibiscus drink]
 country: Bénin
 category: other
 course: drink

@@ -1,6 +1,6 @@
 name: Blokoto
 description: Du pied de bœuf mijoté des heures, jusqu’à devenir fondant, dans un bouillon rouge et pimenté qui colle aux lèvres. Le temps fait presque tout le travail.
-aliases: [Blocoto, Sauce de pied de bœuf]
+aliases: [Blocoto, Sauce de pied de bœuf, Cow foot stew]
 country: Bénin
 region: Sud
 category: sauce

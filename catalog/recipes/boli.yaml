@@ -1,6 +1,6 @@
 name: Boli
 description: Des plantains entiers rôtis sur la braise, comme au bord des routes nigérianes. Une bouchée fondante, quelques arachides croquantes, et on recommence.
-aliases: [Bole, Plantain braisé]
+aliases: [Bole, Plantain braisé, Roasted plantain]
 country: Nigeria
 region: Afrique de l’Ouest
 category: grill

@@ -1,6 +1,6 @@
 name: Bouillie de mil
 description: Une bouillie lisse, parfumée de citronnelle et chauffée de gingembre, que l’on boit à la calebasse. Rien de tel par un matin d’harmattan.
-aliases: [Koko de mil, Kókó, Coco]
+aliases: [Koko de mil, Kókó, Coco, Millet porridge]
 country: Bénin
 region: Nord
 category: other

@@ -1,6 +1,6 @@
 name: Porc grillé d’Adjarra
 description: On fait la route jusqu’à Adjarra pour ce porc grillé au feu de bois, croustillant dehors et juteux dedans. Il se picore en bouchées, entre oignon cru et piment.
-aliases: [Hanlan, Halan, Porc braisé]
+aliases: [Hanlan, Halan, Porc braisé, Grilled pork]
 country: Bénin
 region: Adjarra et Porto-Novo
 category: grill

@@ -1,6 +1,6 @@
 name: Igname frite
 description: De gros bâtons d’igname, croûtés dehors et farineux dedans. L’après-midi, la vendeuse les sert dans le même papier que les ata.
-aliases: [Tévi sisɔ, Tévi, Frites d’igname, Dùndún]
+aliases: [Tévi sisɔ, Tévi, Frites d’igname, Dùndún, Fried yam]
 country: Bénin
 category: other
 course: side

@@ -1,6 +1,6 @@
 name: Mafé
 description: Du bœuf et de gros légumes longuement mijotés dans une sauce à l’arachide, épaisse à napper le riz. Il est prêt quand l’huile perle à la surface.
-aliases: [Maafe, Tigadèguèna]
+aliases: [Maafe, Tigadèguèna, Peanut stew]
 country: Mali et Sénégal
 region: Afrique de l’Ouest
 category: sauce

@@ -1,6 +1,6 @@
 name: Magni-magni
 description: Dans la vallée de l’Ouémé, le haricot moulu avec le gingembre et l’huile rouge cuit à la vapeur dans des feuilles. On déballe un petit pain orange, tendre comme un flan.
-aliases: [Mangni-mangni, Moin-moin, Ọ̀lẹ̀lẹ̀, Alélé]
+aliases: [Mangni-mangni, Moin-moin, Ọ̀lẹ̀lẹ̀, Alélé, Moi moi]
 country: Bénin
 region: Sud-Est (Ouémé)
 category: everyday

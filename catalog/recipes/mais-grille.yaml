@@ -1,6 +1,6 @@
 name: Maïs grillé
 description: Dès les premières récoltes, son odeur gagne tous les carrefours. L’épi se grille à même la braise et se croque avec une poignée d’arachides.
-aliases: [Maïs braisé]
+aliases: [Maïs braisé, Roasted corn]
 country: Bénin
 category: grill
 course: snack

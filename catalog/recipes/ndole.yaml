@@ -1,6 +1,6 @@
 name: Ndolé
 description: "Le plat de fête de Douala : des feuilles délicatement amères dans une crème d’arachides bouillies, avec du bœuf. Crevettes et oignons frits arrivent dessus au dernier moment."
-aliases: []
+aliases: [Bitterleaf stew]
 country: Cameroun
 region: Afrique centrale
 category: sauce

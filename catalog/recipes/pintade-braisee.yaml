@@ -1,6 +1,6 @@
 name: Pintade braisée
 description: "La volaille de l’Atacora et du Borgou : une pintade ouverte à plat, grillée sans hâte et poudrée de piment. Sa chair est maigre, alors ne lâchez pas le pinceau."
-aliases: [Pintade grillée]
+aliases: [Pintade grillée, Grilled guinea fowl]
 country: Bénin
 region: Nord
 category: grill

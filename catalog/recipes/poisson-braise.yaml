@@ -1,6 +1,6 @@
 name: Poisson braisé
 description: Un poisson entier, entaillé et frotté d’ail et de gingembre, qui dore sur la braise comme le soir dans les maquis de Cotonou. La dorade et le bar s’y prêtent aussi bien que le tilapia.
-aliases: [Poisson grillé, Dorade braisée, Tilapia braisé]
+aliases: [Poisson grillé, Dorade braisée, Tilapia braisé, Grilled fish]
 country: Bénin
 region: Sud
 category: grill

@@ -1,6 +1,6 @@
 name: Poisson frit
 description: "Ni farine ni panure : juste un poisson bien assaisonné, frit jusqu’à ce que sa peau craque. C’est le compagnon de l’akassa, de l’ablo et du kom."
-aliases: [Kannami, Kanami]
+aliases: [Kannami, Kanami, Fried fish]
 country: Bénin
 region: Sud
 category: everyday

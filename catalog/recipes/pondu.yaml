@@ -1,6 +1,6 @@
 name: Pondu
 description: Sur les deux rives du fleuve Congo, les feuilles de manioc pilées mijotent longtemps avec l’huile rouge et le poisson fumé. Toxiques crues, elles ne souffrent aucun raccourci.
-aliases: [Saka-saka, Sombé, Feuilles de manioc]
+aliases: [Saka-saka, Sombé, Feuilles de manioc, Cassava leaf stew]
 country: RD Congo et Congo
 region: Afrique centrale
 category: sauce

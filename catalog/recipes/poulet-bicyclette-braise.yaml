@@ -1,6 +1,6 @@
 name: Poulet bicyclette braisé
 description: Le poulet qui a couru dans la cour a la chair ferme et beaucoup de goût. On l’attendrit d’abord à la marmite avec ses aromates, puis la braise lui donne sa peau acajou.
-aliases: [Poulet braisé, Poulet local grillé]
+aliases: [Poulet braisé, Poulet local grillé, Grilled chicken]
 country: Bénin
 category: grill
 course: main

@@ -1,6 +1,6 @@
 name: Poulet piri-piri
 description: "Un poulet ouvert à plat, mariné au piment oiseau, à l’ail et au citron, puis laqué sur la braise comme à Maputo. Il pique franchement : dosez à votre goût."
-aliases: [Frango piri-piri, Peri-peri]
+aliases: [Frango piri-piri, Peri-peri, Piri-piri chicken]
 country: Mozambique
 region: Afrique australe
 category: grill

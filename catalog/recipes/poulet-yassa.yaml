@@ -1,6 +1,6 @@
 name: Poulet yassa
 description: "Le grand plat de Casamance : du poulet mariné au citron, bien doré, puis mijoté dans une montagne d’oignons fondants à la moutarde."
-aliases: [Yassa ginaar, Yassa au poulet]
+aliases: [Yassa ginaar, Yassa au poulet, Chicken yassa]
 country: Sénégal
 region: Afrique de l’Ouest
 category: sauce

@@ -1,6 +1,6 @@
 name: Riz blanc
 description: Des grains tendres qui se détachent, prêts à boire toutes les sauces. Tout tient à un bon rinçage et à un couvercle que l’on ne soulève pas.
-aliases: [Riz nature, Monlikoun, Vary]
+aliases: [Riz nature, Monlikoun, Vary, White rice]
 country: Toute l’Afrique
 category: everyday
 course: side

@@ -1,6 +1,6 @@
 name: Sauce d’arachide
 description: Une sauce fluide au bon goût d’arachide grillée, où mijotent mouton et wagashi. Dans les Collines, l’igname pilée ne vient guère sans elle.
-aliases: [Azin nùsúnnú, Azi dessi]
+aliases: [Azin nùsúnnú, Azi dessi, Peanut soup, Groundnut soup]
 country: Bénin
 region: Centre et Nord
 category: sauce

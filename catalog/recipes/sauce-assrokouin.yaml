@@ -1,6 +1,6 @@
 name: Sauce assrokouin
 description: L’amande de la pomme sauvage donne cette sauce brune, élastique, au parfum de sous-bois. Avec du poisson fumé, c’est la compagne préférée du télibo.
-aliases: [Assrokoui, Asrokouin, Sauce pomme sauvage, Ogbono, Àpọ̀n]
+aliases: [Assrokoui, Asrokouin, Sauce pomme sauvage, Ogbono, Àpọ̀n, Ogbono soup]
 country: Bénin
 region: Sud et Centre
 category: sauce

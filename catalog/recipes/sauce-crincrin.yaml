@@ -1,6 +1,6 @@
 name: Sauce crincrin
 description: Verte, brillante et filante, la sauce aux feuilles de corète fait glisser chaque bouchée de pâte. Une cuillerée de tomate pimentée la réveille au moment de servir.
-aliases: [Crin-crin, Adémè, Adémè dessi, Ninnouwi, Nɛnúwì, Nɛnúsìn, Ewédú]
+aliases: [Crin-crin, Adémè, Adémè dessi, Ninnouwi, Nɛnúwì, Nɛnúsìn, Ewédú, Jute leaf soup]
 country: Bénin
 region: Sud et Centre
 category: sauce

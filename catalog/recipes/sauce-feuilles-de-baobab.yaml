@@ -1,6 +1,6 @@
 name: Sauce de feuilles de baobab
 description: Quand la saison sèche vide les jardins du Nord, on puise dans la réserve de feuilles de baobab. Leur poudre change un bouillon de poisson en sauce lisse, vert olive, légèrement acidulée.
-aliases: [Sauce baobab, Kuka, Miyan kuka]
+aliases: [Sauce baobab, Kuka, Miyan kuka, Baobab leaf soup]
 country: Bénin
 region: Atacora et Alibori
 category: sauce

@@ -1,6 +1,6 @@
 name: Sauce gombo sec
 description: Séché au soleil puis pilé, le gombo prend un goût profond, presque grillé. Il lie en quelques minutes cette sauce brune du Nord, à la viande et au poisson fumé.
-aliases: [Sauce de poudre de gombo, Miyan kubewa]
+aliases: [Sauce de poudre de gombo, Miyan kubewa, Dried okra soup]
 country: Bénin
 region: Nord
 category: sauce

@@ -1,6 +1,6 @@
 name: Sauce gombo
 description: Du gombo frais, à peine bouilli et bien battu pour qu’il file, dans un bouillon de crabe et de poisson fumé. L’huile rouge ne s’ajoute qu’à la fin.
-aliases: [Févi, Feví nùsúnnú, Fétri dessi, Ilá]
+aliases: [Févi, Feví nùsúnnú, Fétri dessi, Ilá, Okra soup, Okro soup]
 country: Bénin
 category: sauce
 course: main

@@ -1,6 +1,6 @@
 name: Sauce goussi
 description: Les graines de courge moulues prennent en petites boulettes moelleuses dans une sauce tomate à l’huile rouge. On l’appelle souvent « sauce sésame », bien qu’elle n’en contienne pas.
-aliases: [Gùsí nùsúnnú, Goussi dessi, Égoussi, Ẹ̀gúsí, Sauce sésame, Sauce pistache]
+aliases: [Gùsí nùsúnnú, Goussi dessi, Égoussi, Ẹ̀gúsí, Sauce sésame, Sauce pistache, Egusi soup]
 country: Bénin
 category: sauce
 course: main

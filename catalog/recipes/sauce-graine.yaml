@@ -1,6 +1,6 @@
 name: Sauce graine
 description: Le jus des noix de palme pilées réduit doucement jusqu’à devenir une sauce orange et veloutée. Crabe, poisson fumé et kpanman en font un grand repas du dimanche.
-aliases: [Dékoun, Dékounoun sounnou, De nùsúnnú, Dékou dessi]
+aliases: [Dékoun, Dékounoun sounnou, De nùsúnnú, Dékou dessi, Palm nut soup, Banga soup]
 country: Bénin
 region: Sud
 category: sauce

@@ -1,6 +1,6 @@
 name: Sauce de poisson frais
 description: "Le poisson du jour, poché dans un bouillon léger de tomate et de gingembre, comme au bord du lac Nokoué. Une seule règle : ne pas remuer."
-aliases: [Houévi mou nùsúnnú]
+aliases: [Houévi mou nùsúnnú, Fresh fish stew]
 country: Bénin
 region: Lacs et lagunes du Sud
 category: sauce

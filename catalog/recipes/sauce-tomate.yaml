@@ -1,6 +1,6 @@
 name: Sauce tomate béninoise
 description: La première sauce que l’on apprend, celle qui va avec tout. Son secret tient à la viande, bouillie puis frite avant de rejoindre la tomate.
-aliases: [Nùsúnnú]
+aliases: [Nùsúnnú, Tomato stew]
 country: Bénin
 category: sauce
 course: main

@@ -17,11 +17,32 @@ describe('suggestSearches', () => {
     ['patte', 'name', 'pâte'],
     ['sauce gbomo', 'name', 'sauce gombo'],
     ['tomatte, pimant', 'ingredient', 'tomate, piment'],
+    ['tomate piment', 'ingredient', 'tomate, piment'],
+    ['tomate et piment vert', 'ingredient', 'tomate, piment vert'],
+    ['tomatte crabes', 'ingredient', 'tomate, crabes'],
+    ['tomatoes and crab', 'ingredient', 'tomate, crabe'],
+    ['okra', 'name', 'gombo'],
     ['envie de piqant', 'craving', 'envie de piquant'],
   ])('offers for "%s" in %s mode the spelling "%s"', async (query, searchMode, expectedQuery) => {
     const {spelling} = await suggestSearches(await openSearchDatabase(RECIPES), {query, searchMode, filters: {}});
 
     expect(spelling).toEqual({query: expectedQuery, totalCount: 1});
+  });
+
+  it.each<[string, SearchMode]>([
+    ['chicken', 'ingredient'],
+    ['vegan', 'craving'],
+    ['soup', 'craving'],
+    [',', 'ingredient'],
+  ])('offers no unrelated word for "%s" in %s mode', async (query, searchMode) => {
+    const database = await openSearchDatabase([
+      buildRecipeWithIngredients('Harira', ['pois chiches']),
+      buildNamedRecipe('Moyo', {moodTags: ['light', 'tangy']}),
+    ]);
+
+    const {spelling} = await suggestSearches(database, {query, searchMode, filters: {}});
+
+    expect(spelling).toBeNull();
   });
 
   it('offers no spelling that the filters leave without results', async () => {

@@ -37,6 +37,9 @@ export const NEGATED_KEYWORDS: Partial<Record<MoodTag, string[]>> = {
 /** What a negated tag asks for. Any other negated tag asks for nothing. */
 export const OPPOSITE_TAGS: Partial<Record<MoodTag, MoodTag>> = {spicy: 'mild', hearty: 'light'};
 
+/** Matches a normalized craving that asks for the time filter rather than a tag. */
+export const QUICK_CRAVING = /\b(?:rapides?|vite|presse|express|quick|fast)\b/;
+
 // Normalized: "don" and "isn" are what remains of "don't" and "isn't".
 export const NEGATION_WORDS = new Set(
   splitList('pas, sans, non, ni, peu, moins, rien, jamais, not, no, nor, without, less, nothing, don, dont, isn'),

@@ -3,7 +3,6 @@ import {getEditDistance} from './editDistance';
 import {getSubstringPatterns, matchesPatterns, toSearchText} from './searchPatterns';
 import {splitAtWords} from './splitAtWords';
 
-const MAX_QUERY_LENGTH = 120;
 const MAX_RESPELLING_COUNT = 12;
 const MIN_WORD_LENGTH = 3;
 
@@ -42,27 +41,31 @@ const listTokenSpellings = (token: string, vocabulary: Map<string, string>): Spe
   const maxDistance = typedWord.length <= 4 ? 1 : 2;
   const corrections = [...vocabulary]
     .filter(([word]) => word !== typedWord && Math.abs(word.length - typedWord.length) <= maxDistance)
-    .map(([word, text]) => ({text, distance: getEditDistance(typedWord, word)}))
-    .filter(({distance}) => distance <= maxDistance);
+    .map(([word, text]) => ({
+      text,
+      distance: getEditDistance(typedWord, word),
+      isSameInitial: word[0] === typedWord[0],
+    }))
+    // Two edits that include the first letter give an unrelated word: "vegan" and "lean".
+    .filter(({distance, isSameInitial}) => distance <= (isSameInitial ? maxDistance : 1));
   const patterns = getSubstringPatterns(typedWord);
   const isKnown = [...vocabulary.keys()].some((word) => matchesPatterns(toSearchText(word), patterns));
   return keepNearest(isKnown || corrections.length === 0 ? [unchanged, ...corrections] : corrections);
 };
 
-/** Other spellings of `query` made of the words of `names`, nearest first; equally near ones follow `names`. */
-export const listRespellings = (query: string, names: string[]): string[] => {
-  if (query.length > MAX_QUERY_LENGTH) {
-    return [];
-  }
+/** Other spellings of each of `queries` made of the words of `names`, nearest first; equally near ones follow `names`. */
+export const listRespellings = (queries: string[], names: string[]): string[] => {
   const vocabulary = buildVocabulary(names);
-  let respellings: Spelling[] = [{text: '', distance: 0}];
-  for (const token of splitAtWords(query.trim())) {
-    const tokenSpellings = listTokenSpellings(token, vocabulary);
-    respellings = keepNearest(
-      respellings.flatMap((head) =>
-        tokenSpellings.map(({text, distance}) => ({text: head.text + text, distance: head.distance + distance})),
-      ),
-    );
-  }
-  return respellings.filter(({distance}) => distance > 0).map(({text}) => text);
+  return queries.flatMap((query) => {
+    let respellings: Spelling[] = [{text: '', distance: 0}];
+    for (const token of splitAtWords(query.trim())) {
+      const tokenSpellings = listTokenSpellings(token, vocabulary);
+      respellings = keepNearest(
+        respellings.flatMap((head) =>
+          tokenSpellings.map(({text, distance}) => ({text: head.text + text, distance: head.distance + distance})),
+        ),
+      );
+    }
+    return respellings.filter(({distance}) => distance > 0).map(({text}) => text);
+  });
 };

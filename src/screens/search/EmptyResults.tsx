@@ -4,11 +4,16 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {IconDisc} from '../../components/IconDisc';
-import type {Search} from '../../domain/search/search';
+import {formatDuration} from '../../domain/recipe/formatDuration';
+import {QUICK_CRAVING} from '../../domain/search/cravingWords';
+import {MAX_TOTAL_MIN_OPTIONS, type Search} from '../../domain/search/search';
+import {normalizeText} from '../../domain/text/normalizeText';
 import {useGetSearchSuggestionsQuery} from '../../redux/endpoints/searchEndpoints';
 import {spacing} from '../../styles/tokens';
 import {listSelectedOptions} from './filterOptions';
 import type {UpdateSearch} from './useSearchState';
+
+const [SHORTEST_MAX_TOTAL_MIN] = MAX_TOTAL_MIN_OPTIONS;
 
 interface Props {
   search: Search;
@@ -34,6 +39,12 @@ export const EmptyResults = ({search, onSearchChange}: Props) => {
           </AppText>
         </View>
       </View>
+      {QUICK_CRAVING.test(normalizeText(search.query)) && (
+        <Button
+          label={t('search.filters.maxDuration', {duration: formatDuration(SHORTEST_MAX_TOTAL_MIN)})}
+          onPress={() => onSearchChange({query: '', filters: {...search.filters, maxTotalMin: SHORTEST_MAX_TOTAL_MIN}})}
+        />
+      )}
       {spelling && (
         <Button
           label={t('search.noResult.spelling', {query: spelling.query})}
