@@ -4,11 +4,14 @@ import {foldText} from './cleanText';
 import {removeTrailingSymbols} from './lineMarkers';
 import {hasQuantity, parseIngredientText} from './parseIngredientLine';
 import {readAmount} from './readAmount';
-import {isPreparationNote} from './recipeVocabulary';
+import {countWords, isPreparationNote} from './recipeVocabulary';
 
 // A comma between digits is a decimal separator. Parentheses are matched only to be skipped.
 const LIST_SEPARATORS = /\([^()]{0,200}\)|[;•]|,(?!\d)|, /g;
 const MIN_UNMARKED_LIST_ITEM_COUNT = 4;
+const MAX_BARE_ITEM_WORD_COUNT = 4;
+// "de l’huile" is an ingredient of its own.
+const NAME_PREPOSITION = /^(?:de (?!la |l['’])|d['’]|of )/;
 const SALT_AND_SEASONING = /^(?:sel et|salt and) /i;
 const PART_LABEL = /^(?:epice|condiment|assaisonnement|spice|seasoning)s? ?: ?(?=.*,)|^(?:pour|for) [^:,]{2,40}: ?/;
 
@@ -18,15 +21,8 @@ const splitList = (text: string): string[] => {
   let startIndex = 0;
   for (const {0: separator, index} of text.matchAll(LIST_SEPARATORS)) {
     const endIndex = index + separator.length;
-    if (
-      !separator.startsWith('(') &&
-      !isPreparationNote(
-        text
-          .slice(endIndex, endIndex + 40)
-          .split(/[,;.]/)[0]
-          ?.trim() ?? '',
-      )
-    ) {
+    const [nextItem = ''] = text.slice(endIndex, endIndex + 40).split(/[,;.]/);
+    if (!separator.startsWith('(') && !isPreparationNote(nextItem.trim())) {
       items.push(text.slice(startIndex, index));
       startIndex = endIndex;
     }
@@ -46,19 +42,22 @@ const splitLastItem = (items: string[]): string[] => {
 
 /** Rewrites "riz + viande + sel" with commas. Between bare measures, "/" and "+" make a conversion or a sum instead. */
 const replaceSymbolSeparators = (text: string): string => {
-  const parts = text.split(/ [/+] /);
+  const parts = text.split(/ [/+–-] /);
   return parts.length > 2 && parts.every((part) => readAmount(part)?.rest !== '') ? parts.join(', ') : text;
 };
 
 const splitIngredients = (text: string, {isInline, marker}: ListLine): string[] => {
   const items = splitList(replaceSymbolSeparators(text));
+  const quantityCount = items.filter(hasQuantity).length;
+  const hasOnlyNames =
+    quantityCount === 0 && items.every((item) => countWords(item.replace(/ \(.*/, '')) <= MAX_BARE_ITEM_WORD_COUNT);
   // With one quantity, the rest is more often a remark: "1 poulet, de préférence bicyclette".
   const isList =
     isInline ||
     SALT_AND_SEASONING.test(text) ||
     (marker === null && items.length >= MIN_UNMARKED_LIST_ITEM_COUNT) ||
-    (items.length > 1 && !text.includes(':') && items.filter(hasQuantity).length !== 1) ||
-    items.filter(hasQuantity).length > 1;
+    (items.length > 1 && !text.includes(':') && hasOnlyNames) ||
+    quantityCount > 1;
   return isList ? splitLastItem(items) : [text];
 };
 
@@ -74,6 +73,28 @@ const restoreQuantities = (lines: ListLine[]): ListLine[] => {
       ? line
       : {...line, text: `${line.listNumber} ${line.text}`},
   );
+};
+
+const isBareAmount = (text = ''): boolean => readAmount(text)?.rest === '' && !hasQuantity(text);
+
+/** Recipe sites put "350 g" and "de riz" on two lines. With no preposition, the list's first or last line gives the order. */
+const joinAmountLines = (lines: ListLine[]): ListLine[] => {
+  const isAmountFirst = isBareAmount(lines[0]?.text) || lines.some(({text}) => NAME_PREPOSITION.test(text));
+  const isAmountLast = !isAmountFirst && isBareAmount(lines.at(-1)?.text);
+  const joinedLines: ListLine[] = [];
+  for (const line of lines) {
+    const previous = line.subheading === null ? joinedLines.at(-1) : undefined;
+    const previousText = previous?.text ?? '';
+    const isAfterAmount = NAME_PREPOSITION.test(line.text)
+      ? readAmount(previousText)?.rest === ''
+      : isAmountFirst && isBareAmount(previousText) && !/^\d/.test(line.text);
+    if (previous && (isAfterAmount || (isAmountLast && isBareAmount(line.text) && !/\d/.test(previousText)))) {
+      joinedLines.splice(-1, 1, {...previous, text: `${previousText} ${isAfterAmount ? '' : ': '}${line.text}`});
+    } else {
+      joinedLines.push(line);
+    }
+  }
+  return joinedLines;
 };
 
 /** Turns "Pour la sauce : 2 tomates, sel" into a sub-heading and an inline list. */
@@ -92,7 +113,7 @@ const splitPartLabel = (line: ListLine): ListLine => {
 /** A recipe has one flat list, so each sub-heading becomes a description line that names its ingredients. */
 export const buildIngredients = (lines: ListLine[]): {ingredients: IngredientContent[]; descriptionLines: string[]} => {
   const groups: {subheading: string | null; ingredients: IngredientContent[]}[] = [];
-  for (const line of restoreQuantities(lines).map(splitPartLabel)) {
+  for (const line of joinAmountLines(restoreQuantities(lines)).map(splitPartLabel)) {
     if (line.subheading !== null || groups.length === 0) {
       groups.push({subheading: line.subheading, ingredients: []});
     }

@@ -46,6 +46,7 @@ const readBareNumbers = (lines: ListLine[]): ListLine[] => {
 /** Joins each step's lines. In a numbered list, every line up to the next number belongs to the step. */
 const groupLines = (lines: ListLine[]): StepGroup[] => {
   const lastNumberedIndex = lines.map(({marker}) => marker).lastIndexOf('number');
+  const lastMarkedIndex = lines.map(({marker}) => marker !== null).lastIndexOf(true);
   const groups: StepGroup[] = [];
   lines.forEach((line, index) => {
     const group = groups.at(-1);
@@ -56,13 +57,12 @@ const groupLines = (lines: ListLine[]): StepGroup[] => {
     }
     const isAdjacent = !line.isAfterBlankLine;
     const {marker} = group.firstLine;
-    if (isAdjacent && line.marker === null && isWrapped(previous, line)) {
+    const isContinuation = isAdjacent && line.marker === null;
+    const isInNumberedStep = marker === 'number' && (isAdjacent || index < lastNumberedIndex);
+    const isInBulletedStep = marker !== null && isContinuation && index < lastMarkedIndex;
+    if (isContinuation && isWrapped(previous, line)) {
       group.parts.push(' ', line.text);
-    } else if (
-      marker === 'number'
-        ? isAdjacent || index < lastNumberedIndex
-        : marker !== null && isAdjacent && line.marker === null
-    ) {
+    } else if (isInNumberedStep || isInBulletedStep) {
       group.parts.push('\n', line.text);
     } else {
       groups.push({firstLine: line, parts: [line.text]});

@@ -7,7 +7,7 @@ import {
   containsInstruction,
   countWords,
   hasWords,
-  isChatNoise,
+  isNoise,
   isClosing,
   isGreeting,
   startsWithInstruction,
@@ -38,8 +38,18 @@ const MIN_SENTENCE_WORD_COUNT = 12;
 const METADATA =
   /^(?:temps|duree|repos|total|difficulte|difficulty|cout|niveau|rest(?:ing)? time|calories|cuisine|course|origine?)\b[^:]{0,20}:/;
 const PART_OF_DISH = /^(?:(?:ingredients )?pour (?:la |le |les |l')|for the )[^,.:]{2,30}$/;
+const PART_NAME =
+  /^(?:(?:dry|wet) ingredients|(?:l[ae] |the )?(?:sauce|marinade|garniture|farce|glacage|pate|dressing|filling|toppings?|coating|glaze|dough|batter|crust))$/;
 
 const endsWithPunctuation = (text: string): boolean => /[.!?]$/.test(removeTrailingSymbols(text));
+
+/** A copied web page loses its bold type, which leaves only the wording or the capitals to mark a sub-heading. */
+const isPlainSubheading = ({text, marker}: TextLine, nextLine?: TextLine): boolean =>
+  marker === null &&
+  nextLine?.heading === null &&
+  (PART_NAME.test(foldText(text))
+    ? hasQuantity(nextLine.text)
+    : /^[\p{Lu} ]{6,}$/u.test(text) && /\p{Ll}{3}/u.test(nextLine.text));
 
 const isSubheading = ({text, marker, isEmphasized}: TextLine): boolean =>
   marker !== 'number' &&
@@ -54,7 +64,7 @@ const isQuestion = ({text, marker}: TextLine): boolean =>
 const isAside = (line: TextLine): boolean =>
   line.marker !== 'number' &&
   (isClosing(line.text) ||
-    isChatNoise(line.text) ||
+    isNoise(line.text) ||
     isQuestion(line) ||
     METADATA.test(foldText(line.text)) ||
     matchHeading(line.text)?.section === 'notes');
@@ -98,12 +108,12 @@ const inferSection = (line: TextLine, section: Section, lookahead: Lookahead): S
 const readFigureLine = ({text, marker}: TextLine, section: Section): {figures: Figures; hasMore: boolean} | null => {
   const {figures, remainder} = extractFigures(text);
   const hasMore = hasWords(remainder.replace(/^(?:recette|recipe)\b/i, ''));
-  const isListItem =
-    section !== 'introduction' &&
-    (/^cook (?!time)/i.test(text) ||
-      (section === 'steps' && marker === 'number') ||
-      (hasMore && (section !== 'ingredients' || marker !== null || hasQuantity(text) || startsWithInstruction(text))));
-  return isListItem || Object.keys(figures).length === 0 ? null : {figures, hasMore};
+  if (Object.keys(figures).length === 0) {
+    return null;
+  }
+  const isStep = /^cook (?!time)/i.test(text) || (section === 'steps' && marker === 'number');
+  const isRemark = section === 'ingredients' && marker === null && !hasQuantity(text) && !startsWithInstruction(text);
+  return section === 'introduction' || (!isStep && (!hasMore || isRemark)) ? {figures, hasMore} : null;
 };
 
 /** Sends each line to the figures, the description, the ingredients or the steps. */
@@ -124,6 +134,10 @@ export const classifyLines = (lines: TextLine[]): ClassifiedLines => {
 
   lines.forEach((line, index) => {
     section = line.heading ?? section;
+    // Utensils are listed between the ingredients and the steps, whose heading may be missing.
+    if (section === 'notes' && line.listNumber === 1 && index > lastStepsIndex && result.stepLines.length === 0) {
+      section = startsWithInstruction(line.text) ? 'steps' : section;
+    }
     const figureLine = readFigureLine(line, section);
     const isRepeated = Object.keys(figureLine?.figures ?? {}).some((field) => field in result.figures);
     result.figures = {...line.figures, ...figureLine?.figures, ...result.figures};
@@ -134,7 +148,7 @@ export const classifyLines = (lines: TextLine[]): ClassifiedLines => {
       result.descriptionLines.push(line.text);
       return;
     }
-    if (line.heading !== null || isSubheading(line)) {
+    if (line.heading !== null || isSubheading(line) || isPlainSubheading(line, lines[index + 1])) {
       replaceSubheading(line.text);
       return;
     }

@@ -1,7 +1,7 @@
 import type {RecipeDraft} from '../recipe/recipe';
 import {foldText} from './cleanText';
 import {readDuration} from './readDuration';
-import {NUMBER_START, readRange} from './readNumber';
+import {NUMBER_START, readRange, rewriteSlashRange} from './readNumber';
 
 export type Figures = Partial<Record<keyof Pick<RecipeDraft, 'servings' | 'prepMin' | 'cookMin'>, number>>;
 
@@ -26,7 +26,7 @@ const readMinutes = (foldedText: string) => {
 };
 
 const readServings = (foldedText: string, isWordRequired: boolean) => {
-  const range = readRange(foldedText);
+  const range = readRange(rewriteSlashRange(foldedText));
   if (!range || !Number.isInteger(range.min.value)) {
     return null;
   }

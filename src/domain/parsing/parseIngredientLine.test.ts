@@ -52,6 +52,20 @@ describe('parseIngredientLine', () => {
     ['Carottes : 2 coupées en dés', 2, null, 'Carottes, coupées en dés'],
     ['Citrons x2', 2, null, 'Citrons'],
     ['Beef 500g, cubed', 500, 'g', 'Beef, cubed'],
+    ['Lait demi-écrémé - 40 cl', 40, 'cl', 'Lait demi-écrémé'],
+    ['Semoule n° 2 : 300 g', 300, 'g', 'Semoule n° 2'],
+    ['(facultatif) 2 piments', 2, null, 'piments (facultatif)'],
+    ['Heaped 1/2 cup gari', 0.5, 'cup', 'gari (Heaped)'],
+    ['2-2/3 cups millet', 2 + 2 / 3, 'cup', 'millet'],
+    ['250 g 00 flour', 250, 'g', '00 flour'],
+    ['3 cups cake flour', 3, 'cup', 'cake flour'],
+    ['3 x 200 g / 7 oz tins of mackerel', 3, 'tin', 'mackerel (200 g / 7 oz)'],
+    ['3 5- ounce cans tuna', 3, 'can', 'tuna (5- ounce)'],
+    ['750 ml (3 t) de bouillon', 750, 'ml', 'bouillon'],
+    ['1 bol (bien rempli) de gari', 1, 'bol', 'gari (bien rempli)'],
+    ['2 pinch(es) potash', 2, 'pinch', 'potash'],
+    ['3 tr ananas', 3, 'tr', 'ananas'],
+    ['3 full cooking spoons palm oil', 3, 'full cooking spoons', 'palm oil'],
   ])('parses %p', (line, quantity, unit, name) => {
     expect(parseIngredientLine(line)).toEqual({quantity, quantityMax: null, unit, name});
   });
@@ -79,6 +93,15 @@ describe('parseIngredientLine', () => {
     '1 cup plus 2 tbsp flour',
     '0 g de sucre',
     '500 g',
+    '½ cup +1 tbsp oil',
+    '4" piece of cassava',
+    '2:1 water and rice',
+    '1h45',
+    '3,50 €',
+    '2 ½ inch thick yam slices',
+    'Pintade de 1 - 2 kg',
+    '3 or more cups stock',
+    'increase the gari by 1/2 cup',
   ])('keeps %p whole', (line) => {
     expect(parseIngredientLine(line)).toEqual({quantity: null, quantityMax: null, unit: null, name: line});
   });

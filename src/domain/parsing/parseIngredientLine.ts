@@ -18,25 +18,39 @@ const FALSE_QUANTITY = new RegExp(
     '(?:un|une|a)_(?:tout_)?(?:petit_)?(?:peu|soupcon|little|few|bit|lot|couple|touch|hint|mix(?:ture)?|melange)\\b',
     '(?:une?|an?)_(?:\\w+_)?(?:quantite|amount|quantity)\\b une_fois\\b a_(?:volonte|gout|discretion|votre|defaut|servir|la)\\b',
     '(?:quatre|cinq|4|5|five|seven|7)[_-](?:epices|spice|baies|parfums|up)\\b half[_-](?:and|&|n)[_-]half 00_',
-    'demi-(?:sel|ecreme) (?:la_)?moitie_d(?:u|es|e_l)\\b',
+    'demi-(?:sel|ecreme) (?:la_)?moitie_d(?:u|es|e_l)\\b [\\d_/½¼¾]+inch_thick',
   )}`,
 );
 // "3oignons" lacks a space, whereas "7up" and "1-inch piece" start with one word.
 const WORD_ENDING = /^(?!x )(?:[a-z]{1,3}\b|-[a-z]+ )/;
-/** After a quantity, signs that it was a part of something else: "70 %", "1 lb 2 oz", "1 cup plus 2 tbsp". */
-const UNFINISHED_QUANTITY =
-  /^(?:[\d/]|[.,]\d| ?[%°]| (?:(?:plus|\+|et|and|a|to|-) )?[\d½¼¾](?![\d.,]*(?:%|-[a-z]|[ -]?(?:inch|cm|epices|spice)))| (?:minutes?|min|heures?|hours?)\b)/;
+/** After a quantity, signs that it was a part of something else. */
+const UNFINISHED_QUANTITY = new RegExp(
+  [
+    // A ratio, a percentage, a temperature, a price or a size in inches.
+    /^(?:[\d/"”]|[.,:]\d| ?[%°€])/,
+    /^(?: (?:minutes?|min|heures?|hours?)\b| ?h ?\d)/,
+    /^ (?:or|ou) (?:more|two|plus|deux)\b/,
+    // A second number ("1 lb 2 oz", "1 cup plus 2 tbsp"), unless it belongs to the name ("5 spice", "00 flour").
+    /^(?: ?\+ ?| (?:(?:plus|et|and|a|to|-) )?)(?!00 )[\d½¼¾](?![\d.,]*(?:%|-[a-z]|[ -]?(?:inch|cm|epices|parfums|baies|spice)))/,
+  ]
+    .map(({source}) => source)
+    .join('|'),
+);
 // Matches the original text, since folding would turn "dés de jambon" into an article.
 const NAME_PREFIX = /^(?: ?[-–—:=x×*] |[ -])?(?:de la |de l['’ʼ]|de |du |des |d['’‘ʼ´`] ?|d |of )?/i;
-const OPTIONAL_LABEL = /^(?:facultatif|optionnel|en option|optional) ?: ?/;
+/** A word before the quantity that belongs after the name: "(optional) 2 eggs", "scant ½ cup". */
+const LEADING_NOTE = new RegExp(
+  `^[([]?(?:facultatif|optionnel|(?:en )?option|optional) ?[:)\\]] ?|^(?:${UNIT_MODIFIER}|exactly|exactement) (?=[\\d½¼¾])`,
+);
 // French cooks also write "2/3 tomates" for two or three.
 const AMBIGUOUS_FRACTION = /^(?:[2-9]|\d\d)\/\d\d? (?!cups|t\w*spoons|pounds|lbs)[a-z]{3,}[sx]\b/;
 
 const AMOUNT_START = new RegExp(`${NUMBER_START}|\\bx(?= ?\\d)|\\b(?:environ|about) `);
+const AMOUNT_AFTER_LABEL = /^\D.{0,40}?(?:\D -|:) (?=[\d½¼¾])/;
 const NAME_SEPARATOR = /(?: ?(?:[:=,(×]|\.{2,}|…|->|→)| -| x) ?$/;
 /** A number after one of these words describes the ingredient: "coupé en 4", "farine type 55", "jus de 2 citrons". */
 const DESCRIBING_WORD = new RegExp(
-  `(?:\\b${buildAlternation("de d' en a pour par avec ou et sur of in into to for with or and from at type t no size taille calibre omega")}|[°#+/-]) ?$`,
+  `(?:\\b${buildAlternation("de d' en a pour par avec ou et sur of in into to for with or and from at by type t no size taille calibre omega")}|[°#+/-]) ?$`,
 );
 const NOTE_START = new RegExp(`^(?:$|[.;]$|\\)|,| \\(| ${UNIT_MODIFIER}\\b)`);
 const MAX_BARE_TRAILING_COUNT = 20;
@@ -100,15 +114,16 @@ const parseTrailingAmountAt = (line: string, index: number): IngredientContent |
 };
 
 const parseTrailingAmount = (line: string): IngredientContent | null => {
-  // Only the first number can be the quantity: a line with two is left whole.
-  const index = foldText(line).search(AMOUNT_START);
-  return index > 0 ? parseTrailingAmountAt(line, index) : null;
+  const foldedLine = foldText(line);
+  // The quantity is the first number, unless a colon or a dash marks a later one: "Farine type 45 : 200 g".
+  const indexes = [foldedLine.search(AMOUNT_START), AMOUNT_AFTER_LABEL.exec(foldedLine)?.[0].length ?? 0];
+  return indexes.flatMap((index) => (index > 0 && parseTrailingAmountAt(line, index)) || [])[0] ?? null;
 };
 
-const parseOptionalIngredient = (line: string): IngredientContent | null => {
-  const label = line.slice(0, OPTIONAL_LABEL.exec(foldText(line))?.[0].length ?? 0);
+const parseAmountAfterNote = (line: string): IngredientContent | null => {
+  const label = line.slice(0, LEADING_NOTE.exec(foldText(line))?.[0].length ?? 0);
   const ingredient = label === '' ? null : parseLeadingAmount(line.slice(label.length));
-  return ingredient && {...ingredient, name: appendNotes(ingredient.name, [label.replace(':', '').trim()])};
+  return ingredient && {...ingredient, name: appendNotes(ingredient.name, [label.replace(/[:()[\]]/g, '').trim()])};
 };
 
 /** Parses a clean line that has no list marker. */
@@ -116,7 +131,7 @@ export const parseIngredientText = (text: string): IngredientContent => {
   const ingredient =
     text.length > MAX_PARSED_LINE_LENGTH || text.length < MIN_PARSED_LINE_LENGTH
       ? null
-      : (parseLeadingAmount(text) ?? parseOptionalIngredient(text) ?? parseTrailingAmount(text));
+      : (parseLeadingAmount(text) ?? parseAmountAfterNote(text) ?? parseTrailingAmount(text));
   return ingredient ?? {quantity: null, quantityMax: null, unit: null, name: text};
 };
 

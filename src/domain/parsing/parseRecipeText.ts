@@ -7,11 +7,11 @@ import {removeTrailingSymbols} from './lineMarkers';
 import {hasQuantity} from './parseIngredientLine';
 import {parseSharedText} from './parseSharedText';
 import {readTextLines, splitMessageLines, type TextLine} from './readTextLines';
-import {hasWords, isChatNoise, isGreeting, isUnambiguousInstruction} from './recipeVocabulary';
-import {splitProse} from './splitProse';
+import {hasWords, isNoise, isGreeting, isUnambiguousInstruction} from './recipeVocabulary';
+import {insertSentenceSpaces, splitProse} from './splitProse';
 
 const TITLE_LABEL = /^(?:recette(?: du jour)?|recipe|titre|title|nom|name|objet|subject) ?: ?(?:recette (?!d))?/;
-const NON_TITLE = /^(?:pour (?:la |le |les |l')|for the |https?:|recette$|recipe$)|: ?\S|\?$/;
+const NON_TITLE = /^(?:pour (?:la |le |les |l')|for the |https?:|recette$|recipe$)|: ?\S| > |\?$/;
 // A conversation copied without its timestamps.
 const SPEAKER_PREFIX = /^(?:moi|me|maman|mama|mum(?:my)?|mom|papa|mémé|(?:tata|tantie|aunty|auntie)(?: \S+)?) ?: /i;
 const DASHED_HEADING = /^(ingr[ée]dients?|method|pr[ée]paration) [-–] /i;
@@ -28,7 +28,7 @@ const isTitleCandidate = (line: TextLine): boolean => {
     hasWords(title) &&
     title.length <= NAME_LENGTH_RANGE.max &&
     !isGreeting(title) &&
-    !isChatNoise(title) &&
+    !isNoise(title) &&
     !NON_TITLE.test(foldText(title))
   );
 };
@@ -37,7 +37,9 @@ const startsBody = (line: TextLine): boolean =>
   line.heading !== null ||
   line.marker === 'number' ||
   (line.marker === 'bullet' && !line.isEmphasized && extractFigures(line.text).remainder === line.text) ||
-  (!line.isEmphasized && (isUnambiguousInstruction(line.text) || hasQuantity(getTitleText(line))));
+  (!line.isEmphasized &&
+    !isNoise(line.text) &&
+    (isUnambiguousInstruction(line.text) || hasQuantity(getTitleText(line))));
 
 /** The title comes before the ingredients and steps. A bold or labelled line is preferred to an earlier plain one. */
 const findTitleLine = (lines: TextLine[]): TextLine | undefined => {
@@ -50,7 +52,9 @@ const findTitleLine = (lines: TextLine[]): TextLine | undefined => {
 };
 
 const readMessage = (rawLines: string[]): TextLine[] => {
-  const texts = rawLines.map((line) => cleanLine(line).replace(SPEAKER_PREFIX, '').replace(DASHED_HEADING, '$1: '));
+  const texts = rawLines.map((line) =>
+    insertSentenceSpaces(cleanLine(line)).replace(SPEAKER_PREFIX, '').replace(DASHED_HEADING, '$1: '),
+  );
   const lines = readTextLines(texts);
   const proseTexts = lines.some(({heading}) => heading === 'ingredients') ? texts : splitProse(texts);
   return proseTexts.every((text, index) => text === texts[index]) ? lines : readTextLines(proseTexts);

@@ -10,7 +10,7 @@ export interface UnitToken {
 }
 
 // The apostrophe keeps "l'oignon" from being read as a litre.
-const compileUnitPattern = (pattern: string) => new RegExp(`^(?:${pattern})(?![a-z']|-[a-z])(?:\\(s\\)|\\.)?`);
+const compileUnitPattern = (pattern: string) => new RegExp(`^(?:${pattern})(?![a-z']|-[a-z])(?:\\(e?s\\)|\\.)?`);
 
 const UNIT_FORMS = [
   ...STANDARD_UNITS.map((unit) => ({pattern: STANDARD_UNIT_PATTERNS[unit], standardUnit: unit, isExact: true})),

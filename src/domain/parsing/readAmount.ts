@@ -28,10 +28,12 @@ const COMPOUND_NAME_START = new RegExp(`^(?:${UNIT_MODIFIER} )?${COMPOUND_NAME}\
 const QUOTED_UNIT = /^ [«“] ?([^»”]{1,80}?) ?[»”]/;
 // English recipes tell the two spoons apart by letter case; in Quebec "1 t. de" is a cup.
 const SPOON_INITIAL = /^ ?([Tt])\.?(?= (?!d[e'’]))/;
+const SIZE = '\\d[\\d.,]{0,5}[ –-]{0,3}(?:k?g|[mc]?l|(?:fl )?oz|ounces?|lbs?|pound)\\b';
 const PACKAGE_SIZE_FORMS = [
   /^ ?[([]([^()[\]]{0,12}[\d½¼¾][^()[\]]{0,24})[)\]]/,
-  /^ ?[x×] ?(\d[\d.,]{0,5} ?(?:k?g|[mc]?l|oz|lbs?)\b(?:\/\d{1,3}oz)?)/,
-  new RegExp(`^ (\\d[\\d.,]{0,5}[ -]?(?:k?g|[mc]?l|oz\\.?|ounces?|lbs?|pound))(?= ${CONTAINER_UNIT}\\b)`),
+  /^ \(([^()]{1,40})\)(?= d[e'’]| of )/,
+  new RegExp(`^ ?[x×] ?(${SIZE}(?: ?/ ?${SIZE})?)`),
+  new RegExp(`^,? (${SIZE}\\.?)(?= ${CONTAINER_UNIT}\\b)`),
 ];
 const COUNT_BEFORE_PACKAGE_SIZE = new RegExp(`^\\d(?= \\d{3} ?(?:g|ml) ${CONTAINER_UNIT}\\b)`);
 const HALF_AFTER_UNIT = /^(?: et demie?| and a half|(?: et)? ?(?:1\/2|½))(?= |$)/;
@@ -57,7 +59,7 @@ const readKnownUnit = (text: string): UnitPhrase | null => {
   if (token.standardUnit) {
     return {unit: token.standardUnit, isExact: true, notes: [modifier.trim(), trailingModifier.trim()], rest};
   }
-  const typedUnit = phrase.slice(0, phrase.length - rest.length).replace('(s)', '');
+  const typedUnit = phrase.slice(0, phrase.length - rest.length).replace(/\(e?s\)/, '');
   return {unit: toSingular(typedUnit), isExact: token.isExact, notes: [], rest};
 };
 
@@ -87,7 +89,7 @@ const readPackageSize = (text: string): [size: string, rest: string] => {
 /** Skips a number and a unit of fixed size, or returns `null` when `text` starts with something else. */
 const skipMeasure = (text: string): string | null => {
   const range = readRange(foldText(text).replace(APPROXIMATION, ''));
-  const unit = range && readUnit(range.rest.trimStart());
+  const unit = range && readUnit(range.rest.trimStart().replace(/^t\b/, 'tasse'));
   return unit?.isExact ? getOriginalSuffix(text, unit.rest) : null;
 };
 

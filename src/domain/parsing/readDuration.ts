@@ -1,6 +1,6 @@
 import {TIMER_MINUTES_RANGE} from '../recipe/recipeLimits';
 import {foldText} from './cleanText';
-import {NUMBER_START, readNumber, readRangeEnd} from './readNumber';
+import {NUMBER_START, readNumber, readRangeEnd, rewriteSlashRange} from './readNumber';
 
 export interface DurationToken {
   minutes: number;
@@ -35,7 +35,7 @@ const readMinutesAfterHours = (foldedText: string): DurationToken => {
 
 /** Reads the duration that `foldedText` starts with. A range gives its lower end. */
 export const readDuration = (foldedText: string): DurationToken | null => {
-  const min = readNumber(foldedText.replace(/^(un|a) (?:bon|petit|good) (?=quart|half)/, '$1 '));
+  const min = readNumber(rewriteSlashRange(foldedText).replace(/^(un|a) (?:bon|petit|good) (?=quart|half)/, '$1 '));
   if (!min) {
     return null;
   }

@@ -64,7 +64,7 @@ type NumberForm = [pattern: string, evaluate: (groups: (string | undefined)[]) =
 // The first form that matches is used, so a form comes before any that matches its beginning.
 const NUMBER_FORMS: NumberForm[] = [
   [
-    `(?:(\\d{1,3})(?: et | and | ?[&+] ?| |-(?=[13]/[2348]))|)(\\d{1,2}) ?/ ?([1-9]\\d?)(?!\\d)(?:e|eme|th|rd)?(?=\\b|[a-z])${ARTICLE}`,
+    `(?:(\\d{1,3})(?: et | and | ?[&+] ?| |-(?=[13]/[2348]|2/3))|)(\\d{1,2}) ?/ ?([1-9]\\d?)(?!\\d)(?:e|eme|th|rd)?(?=\\b|[a-z])${ARTICLE}`,
     ([whole, numerator, denominator]) => getWholePart(whole) + Number(numerator) / Number(denominator),
   ],
   [
@@ -104,6 +104,10 @@ export const readNumber = (foldedText: string): NumberToken | null => {
   }
   return null;
 };
+
+/** Before minutes or servings, "30/35" is a range rather than a fraction. */
+export const rewriteSlashRange = (foldedText: string): string =>
+  foldedText.replace(/^([2-9]|\d\d)\/(?=\d+ ?(?:mi?n|p[aeo]r))/, '$1-');
 
 /** Reads the upper end of a range: " à 3" or "-3". */
 export const readRangeEnd = (foldedText: string): NumberToken | null => {

@@ -1,7 +1,7 @@
 import {cleanLine, foldText, splitLines} from './cleanText';
 import {extractFigures, type Figures} from './extractFigures';
 import {readLineMarkers, removeTrailingSymbols, type MarkedLine} from './lineMarkers';
-import {hasWords, HEADING_PATTERNS, INLINE_BREAK, type Section} from './recipeVocabulary';
+import {hasWords, HEADING_PATTERNS, INLINE_BREAK, startsWithInstruction, type Section} from './recipeVocabulary';
 
 export interface TextLine extends MarkedLine {
   isAfterBlankLine: boolean;
@@ -86,6 +86,13 @@ const splitHeading = (line: TextLine): TextLine[] => {
 const mergeLines = (previous: TextLine, line: TextLine): TextLine | null => {
   if (previous.marker === 'number' && previous.text === '' && line.marker !== 'number') {
     return {...previous, text: line.text};
+  }
+  if (
+    /^\d\d?$/.test(previous.text) &&
+    line.marker === null &&
+    (startsWithInstruction(line.text) || line.text.endsWith('.'))
+  ) {
+    return {...previous, text: line.text, marker: 'number', listNumber: Number(previous.text)};
   }
   const text = `${previous.text} ${line.text}`;
   const isLabelAndValue = /^\d/.test(line.text) && line.marker === null && /^\D{1,30}$/.test(previous.text);

@@ -15,8 +15,8 @@ const STEPS_HEADING = buildAlternation(
   'what_to_do',
 );
 const NOTES_HEADING = buildAlternation(
-  'notes? n\\.?b\\.? p\\.?s\\.? astuces? conseils? remarques? variantes? service accompagnements? conservation tips?',
-  'variations? serving(?:_suggestions?)? storage nutrition ustensiles? materiel equipment',
+  '(?:recipe_)?notes? n\\.?b\\.? p\\.?s\\.? astuces? conseils? remarques? variantes? service accompagnements? conservation tips?',
+  'variations? serving(?:_suggestions?)? storage nutrition(?:al)?(?:_information|_facts)? ustensiles? materiel equipe?ments?',
 );
 const HEADING_QUALIFIER =
   '(?: (?:necessaires?|needed|list|principaux)|(,? (?:pour|for|de|du|des|of|et|and|tips,?) [^:.,]{1,50}| ?\\([^)]{1,50}\\)))?';
@@ -42,6 +42,7 @@ export const INGREDIENTS_LEAD_IN = new RegExp(
   `\\b${buildAlternation(
     "il_(?:vous_|te_|nous_)?faut(?:dra)? (?:tu_as|tu_auras|vous_avez|vous_aurez|on_a)_besoin_d[e']",
     "(?:you|u)(?:'ll|_will|_go)?_need tu_achetes achete[rz] prevoir prevoyez j'utilise get",
+    'tu_prends vous_prenez on_prend you_take',
     '(?:les_|the_)?ingredients_(?:sont|are)',
   )}(?: aussi| juste| just)? ?:? ?`,
 );
@@ -93,13 +94,19 @@ const CHAT_NOISE = new RegExp(
     "ok(?:ay)? d'accord dac oui yes super lol mdr",
   )}\\b[^\\d]{0,15}$`,
 );
+// The buttons and ratings of a copied web page.
+const PAGE_NOISE = new RegExp(
+  `^${buildAlternation('print pin save share rate jump_to imprimer partager enregistrer')}(?: (?:this |la )?(?:recipe|recette))?!?$|${buildAlternation(
+    '^[\\d.,]+_(?:from_\\d+_)?(?:votes?|reviews?|avis|comment(?:aire)?s?)\\b ^\\d[.,]\\d/5$ \\bclick_here \\bpublicite$ ^advertisement$ ^cook_mode',
+  )}`,
+);
 const PREPARATION_NOTE = new RegExp(
   `^${buildAlternation(
     // Not "piment", which ends like an adverb, nor the partitive of "de la potasse".
     "\\w+[em]ment de(?!_l[a'])",
     '\\w+ly bien tres en ou or plus pour for to about environ selon au a sans if such at facultatif optional',
     '(?:hach|eminc|coup|rap|ecras|pel|epluch|lav|pil|mix|egoutt|cisel|nettoy|decoup|grill|tremp|tamis|vid|ecaill)ee?s?',
-    '(?:fondu|battu|moulu|cuit|mur|entier|seche|fume)e?s? frais fraiches? cut torn beaten ground \\w{2,}ed(?=$|_(?:and|in|into|or|with|overnight)\\b)',
+    '(?:fondu|battu|moulu|cuit|mur|entier|seche|fume)e?s? frais fraiches? cut torn beaten ground \\w{2,}ed(?=$|_\\(|_(?:and|in|into|or|with|overnight)\\b)',
   )}\\b`,
 );
 
@@ -107,7 +114,7 @@ export const startsWithInstruction = (text: string): boolean => INSTRUCTION_STAR
 export const isUnambiguousInstruction = (text: string): boolean => UNAMBIGUOUS_INSTRUCTION.test(foldText(text));
 export const containsInstruction = (text: string): boolean => INNER_INSTRUCTION.test(foldText(text));
 export const isGreeting = (text: string): boolean => GREETING.test(foldText(text));
-export const isChatNoise = (text: string): boolean => CHAT_NOISE.test(foldText(text));
+export const isNoise = (text: string): boolean => CHAT_NOISE.test(foldText(text)) || PAGE_NOISE.test(foldText(text));
 export const isClosing = (text: string): boolean => CLOSING.test(foldText(text));
 /** "finement hachés", "to taste": the end of the previous ingredient rather than a new one. */
 export const isPreparationNote = (text: string): boolean => PREPARATION_NOTE.test(foldText(text));

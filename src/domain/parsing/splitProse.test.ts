@@ -28,6 +28,18 @@ describe('a recipe written as a conversation', () => {
     ['Ingredients - 1 catfish, 1 onion\nMethod - Boil 15 mins', {names: ['catfish', 'onion'], timers: [15]}],
     ['Ingrédients : sel, piment, de la potasse', {names: ['sel', 'piment', 'de la potasse']}],
     ['2kg de riz + 1kg de viande + sel', {names: ['riz', 'viande', 'sel']}],
+    ['1 igname – 3 œufs – sel', {names: ['igname', 'œufs', 'sel']}],
+    [
+      'Moyo : 4 tomates, 1 oignon, sel\nHacher le tout',
+      {name: 'Moyo', names: ['tomates', 'oignon', 'sel'], timers: [null]},
+    ],
+    ['Farine : 200 g, tamisée\nSucre : 50 g', {name: '', names: ['Farine, tamisée', 'Sucre']}],
+    [
+      'Riz gras\nTu prends 1 kg de riz et 3 tomates, tu laves le riz. Tu fais cuire 25 min.',
+      {name: 'Riz gras', names: ['riz', 'tomates'], timers: [null, 25]},
+    ],
+    ['Étapes\nFrire 5 min.Égoutter bien.laisser tiédir 10 min', {timers: [5, null, 10]}],
+    ['Vu sur www.Exemple.org !\n*Aloko*\n4 bananes', {description: 'Vu sur www.Exemple.org !'}],
     ['1 cup / 240 ml / 8 oz milk', {names: ['milk']}],
     ['4 cups flour\nKnead 5 min\nSent from my iPhone', {description: 'Sent from my iPhone', timers: [5]}],
     ['1. Frire 3 min. Mijoter 20 min.\n2. Servir', {timers: [20, null]}],
