@@ -14,7 +14,6 @@ const TRANSFORMED_PACKAGES = [
   '@expo',
   '@react-navigation',
   'standard-navigation',
-  '@shopify/flash-list',
   '@reduxjs/toolkit',
   'immer',
   'react-redux',

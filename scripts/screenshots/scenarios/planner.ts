@@ -2,6 +2,8 @@ import {MAX_ITEM_NAME_LENGTH} from '../../../src/domain/shopping/shoppingList';
 import {CATALOG_RECIPE_NAME, HOUSEHOLD_RECORDS, restoreRecords} from '../sampleData';
 import type {Scenario, ScenarioContext} from '../scenario';
 
+const LONG_PRESS_DURATION_MS = 800;
+
 const captureDishSheets = async ({app, t, capture}: ScenarioContext) => {
   const openDishMenu = () => app.tap(t('plan.dishActions', {recipeName: CATALOG_RECIPE_NAME}));
   await openDishMenu();
@@ -36,6 +38,12 @@ export const plannerScenario: Scenario = {
     await restoreRecords(app, HOUSEHOLD_RECORDS);
     await app.openTab('Planner');
     await capture('week');
+    await context.page
+      .getByRole('button', {name: `${CATALOG_RECIPE_NAME},`})
+      .first()
+      .click({delay: LONG_PRESS_DURATION_MS});
+    await capture('slot-editing');
+    await app.tap(t('plan.finishEditing'));
     await captureDishSheets(context);
     await captureShoppingList(context);
 

@@ -1,7 +1,6 @@
-import {FlashList} from '@shopify/flash-list';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {FlatList, StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {DiscardDraftDialog} from '../../components/DiscardDraftDialog';
 import {DraftCard} from '../../components/DraftCard';
@@ -73,14 +72,13 @@ export const MyRecipeList = ({items, header, onOpenDraft, onOpenRecipe}: Props) 
 
   return (
     <>
-      <FlashList
+      <FlatList
         data={items}
         keyExtractor={({key}) => key}
-        getItemType={({type}) => type}
         renderItem={({item}) => renderItem(item)}
         ListHeaderComponent={header}
-        // By default the list would hold its position and leave a new draft above the top edge.
-        maintainVisibleContentPosition={{disabled: true}}
+        initialNumToRender={7}
+        windowSize={5}
         contentContainerStyle={styles.list}
       />
       {recipeIdToDiscard !== null && (

@@ -57,12 +57,23 @@ describe('the planner', () => {
     expect(listDishNames()).toEqual(['Ablo', 'Moyo', 'Piron']);
   });
 
+  it('removes a dish after a long press', async () => {
+    await openPlanner(['Ablo', 'Dja']);
+    fireEvent(screen.getByRole('button', {name: /^Ablo,/}), 'longPress');
+
+    await pressButton('Remove from the plan: Ablo');
+    await pressButton('Done');
+
+    expect(listDishNames()).toEqual(['Dja']);
+  });
+
   it('keeps a dish, with a message, when its removal after a long press fails', async () => {
     const {failDatabaseWrites} = await openPlanner(['Ablo']);
     failDatabaseWrites();
     fireEvent(screen.getByRole('button', {name: /^Ablo,/}), 'longPress');
 
-    await pressButton('Remove from the plan');
+    await pressButton('Remove from the plan: Ablo');
+    await pressButton('Done');
 
     expect(screen.getByText(/phone is full/)).toBeOnTheScreen();
     expect(listDishNames()).toEqual(['Ablo']);

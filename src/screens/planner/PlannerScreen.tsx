@@ -66,16 +66,12 @@ export const PlannerScreen = (screenProps: TabScreenProps<'Planner'>) => {
         </>
       }>
       <View style={styles.switcher}>
-        <WeekSwitcher
-          weekStart={weekStart}
-          today={today}
-          dishCount={weekPlan?.dishes.length ?? 0}
-          onWeekChange={showWeek}
-        />
+        <WeekSwitcher weekStart={weekStart} today={today} dishCount={weekPlan?.dishes.length} onWeekChange={showWeek} />
       </View>
       {areActionsPinned && weekActions}
       {weekPlan ? (
         <WeekDays
+          key={`${weekPlan.weekStart} ${today}`}
           weekPlan={weekPlan}
           today={today}
           header={areActionsPinned ? null : weekActions}

@@ -1,6 +1,5 @@
-import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {FlatList, StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {formatDay} from '../../domain/plan/formatDates';
@@ -22,9 +21,10 @@ export const ProposalList = ({proposals, onPress, onReroll, onToggleDropped}: Pr
   const {t} = useTranslation();
   const language = useLanguage();
   return (
-    <FlashList
+    <FlatList
       data={[...new Set(proposals.map(({date}) => date))]}
       keyExtractor={(date) => date}
+      initialNumToRender={3}
       contentContainerStyle={styles.page}
       ListHeaderComponent={<AppText color="onSurfaceVariant">{t('proposal.introduction')}</AppText>}
       renderItem={({item: date}) => (

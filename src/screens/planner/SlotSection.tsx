@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
@@ -9,7 +10,8 @@ import {formatSlotLabel} from '../../i18n/formatSlotLabel';
 import {useAppDispatch} from '../../redux/hooks/storeHooks';
 import {showSlotRefusal} from '../../redux/thunks/planThunks';
 import {MIN_TOUCH_SIZE, radii, spacing} from '../../styles/tokens';
-import {SlotDishes, type DishHandlers} from './SlotDishes';
+import {DishRow, type DishHandlers} from './DishRow';
+import {SlotEditor} from './SlotEditor';
 
 export interface SlotHandlers extends DishHandlers {
   onPickRecipe: (datedSlot: DatedSlot) => void;
@@ -23,6 +25,7 @@ interface Props extends SlotHandlers {
 export const SlotSection = ({datedSlot, dishes, onPickRecipe, ...dishHandlers}: Props) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const [isEditing, setIsEditing] = useState(false);
   const addLabel = t('plan.addDishLabel', {slotLabel: formatSlotLabel(datedSlot)});
   const isFull = dishes.length >= MAX_ENTRIES_PER_SLOT;
   const slotName = (
@@ -40,9 +43,25 @@ export const SlotSection = ({datedSlot, dishes, onPickRecipe, ...dishHandlers}: 
           icon="plus"
           label={t('plan.addDish')}
           accessibilityLabel={addLabel}
-          onPress={() => onPickRecipe(datedSlot)}
+          onPress={() => {
+            setIsEditing(false);
+            onPickRecipe(datedSlot);
+          }}
           style={styles.addButton}
         />
+      </View>
+    );
+  }
+  if (isEditing) {
+    return (
+      <View>
+        <Touchable aria-label={t('plan.finishEditing')} onPress={() => setIsEditing(false)} style={styles.header}>
+          {slotName}
+          <AppText variant="labelLarge" color="primary">
+            {t('plan.finishEditing')}
+          </AppText>
+        </Touchable>
+        <SlotEditor dishes={dishes} />
       </View>
     );
   }
@@ -61,7 +80,9 @@ export const SlotSection = ({datedSlot, dishes, onPickRecipe, ...dishHandlers}: 
           <Icon name="plus" color="primary" />
         )}
       </Touchable>
-      <SlotDishes dishes={dishes} {...dishHandlers} />
+      {dishes.map((dish) => (
+        <DishRow key={dish.id} dish={dish} onLongPress={() => setIsEditing(true)} {...dishHandlers} />
+      ))}
     </View>
   );
 };

@@ -1,11 +1,15 @@
-import {FlashList} from '@shopify/flash-list';
-import {memo, useMemo, useState, type ReactElement} from 'react';
+import {memo, useMemo, useRef, useState, type ReactElement} from 'react';
+import {ScrollView, View, type LayoutChangeEvent} from 'react-native';
+import {useHasPainted} from '../../components/usePaintedValue';
 import {listWeekDates} from '../../domain/plan/planDates';
 import {filterBySlot, type PlannedDish, type WeekPlan} from '../../domain/plan/planEntry';
 import type {TabScreenProps} from '../../navigation/routes';
 import {DayCard} from './DayCard';
 import {DishSheets} from './DishSheets';
 import type {SlotHandlers} from './SlotSection';
+
+// As many days as fill the screen.
+const FIRST_DAY_COUNT = 2;
 
 const MemoizedDayCard = memo(DayCard);
 
@@ -17,10 +21,13 @@ interface Props {
   navigation: TabScreenProps<'Planner'>['navigation'];
 }
 
-/** The seven days of a week, scrolled at first to today. */
+/** The seven days of a week, scrolled at first to today. Mount it again for another week or day. */
 export const WeekDays = ({weekPlan: {weekStart, dishes}, today, header, navigation}: Props) => {
   const dates = useMemo(() => listWeekDates(weekStart), [weekStart]);
-  const todayIndex = dates.indexOf(today);
+  const firstDayIndex = Math.max(dates.indexOf(today), 0);
+  const hasPainted = useHasPainted();
+  const scrollRef = useRef<ScrollView>(null);
+  const hasScrolledRef = useRef(false);
   // Outlives the menu, which needs its dish while it closes. `openCount` makes each opening a new menu.
   const [menu, setMenu] = useState<{dish: PlannedDish; slotEntryIds: string[]; openCount: number} | null>(null);
 
@@ -38,20 +45,29 @@ export const WeekDays = ({weekPlan: {weekStart, dishes}, today, header, navigati
     [navigation, dishes],
   );
 
+  // The past days mount above today once it is on screen, and must not push it away.
+  const scrollPastEarlierDays = ({nativeEvent}: LayoutChangeEvent) => {
+    if (!hasScrolledRef.current) {
+      hasScrolledRef.current = true;
+      scrollRef.current?.scrollTo({y: nativeEvent.layout.y + nativeEvent.layout.height, animated: false});
+    }
+  };
+
+  const renderDay = (date: string) => (
+    <MemoizedDayCard key={date} date={date} isToday={date === today} weekDishes={dishes} {...slotHandlers} />
+  );
+
   return (
     <>
-      <FlashList
-        key={`${weekStart} ${today}`}
-        data={dates}
-        keyExtractor={(date) => date}
-        // One type a day turns recycling off: a sortable grid holds the measurements of its own rows.
-        getItemType={(date) => date}
-        initialScrollIndex={todayIndex > 0 ? todayIndex : undefined}
-        ListHeaderComponent={header}
-        renderItem={({item: date}) => (
-          <MemoizedDayCard date={date} isToday={date === today} weekDishes={dishes} {...slotHandlers} />
-        )}
-      />
+      <ScrollView ref={scrollRef} maintainVisibleContentPosition={{minIndexForVisible: 1}}>
+        <View collapsable={false}>
+          {header}
+          {hasPainted && firstDayIndex > 0 && (
+            <View onLayout={scrollPastEarlierDays}>{dates.slice(0, firstDayIndex).map(renderDay)}</View>
+          )}
+        </View>
+        {dates.slice(firstDayIndex, hasPainted ? undefined : firstDayIndex + FIRST_DAY_COUNT).map(renderDay)}
+      </ScrollView>
       {menu && <DishSheets key={menu.openCount} dish={menu.dish} slotEntryIds={menu.slotEntryIds} />}
     </>
   );

@@ -77,6 +77,11 @@ export const WeekProposal = ({weekPlan: {weekStart, dishes}, candidates, navigat
             title={t('proposal.noDishTitle')}
             message={t('proposal.noDishMessage')}>
             <Button
+              label={t('proposal.goHome')}
+              onPress={() => navigation.navigate('Tabs', {screen: 'Home'}, {pop: true})}
+            />
+            <Button
+              variant="outlined"
               label={t('welcome.openMyRecipes')}
               onPress={() => navigation.navigate('Tabs', {screen: 'MyRecipes'}, {pop: true})}
             />

@@ -1,7 +1,6 @@
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {FlatList, StyleSheet} from 'react-native';
 import {AppText} from '../../components/AppText';
 import type {ShoppingLine, ShoppingSection} from '../../domain/shopping/shoppingList';
 import {spacing} from '../../styles/tokens';
@@ -30,21 +29,20 @@ interface Props {
 
 export const ShoppingLines = ({weekStart, sections, addedItemCount}: Props) => {
   const {t} = useTranslation();
-  const listRef = useRef<FlashListRef<ListRow>>(null);
+  const listRef = useRef<FlatList<ListRow>>(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
   }, [addedItemCount]);
 
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       data={sections.flatMap(toListRows)}
       keyExtractor={(row) => (row.type === 'heading' ? `heading:${row.sectionId}` : `line:${row.line.key}`)}
-      getItemType={(row) => row.type}
-      // By default the list would hold its position, and so hide an item added above it.
-      maintainVisibleContentPosition={{disabled: true}}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      initialNumToRender={11}
+      windowSize={5}
       contentContainerStyle={styles.page}
       renderItem={({item: row}) =>
         row.type === 'heading' ? (

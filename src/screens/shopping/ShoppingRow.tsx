@@ -8,7 +8,7 @@ import type {ShoppingLine} from '../../domain/shopping/shoppingList';
 import {useAppDispatch} from '../../redux/hooks/storeHooks';
 import {removeShoppingItem, toggleShoppingLine} from '../../redux/thunks/shoppingThunks';
 import {useAppTheme} from '../../styles/theme';
-import {radii, spacing} from '../../styles/tokens';
+import {MAX_BAR_FONT_SCALE, radii, spacing} from '../../styles/tokens';
 
 interface Props {
   weekStart: string;
@@ -61,7 +61,11 @@ export const ShoppingRow = ({weekStart, line, isFirst, isLast}: Props) => {
             </AppText>
           )}
         </View>
-        <AppText variant="titleSmall" color={isChecked ? 'onSurfaceVariant' : 'primary'} style={styles.amount}>
+        <AppText
+          variant="titleSmall"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          color={isChecked ? 'onSurfaceVariant' : 'primary'}
+          style={styles.amount}>
           {amountText}
         </AppText>
       </Touchable>
