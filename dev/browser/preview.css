@@ -3,7 +3,9 @@
 /* A phone's stack keeps covered screens laid out. Hidden with display: none, a list would lose its scroll position. */
 div[aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
+  pointer-events: none;
+  opacity: 0;
 }
 
 /* A phone's multiline field grows with its text. */

@@ -44,18 +44,20 @@ export const AlertDialog = ({icon, title, message, onDismiss, children}: Props) 
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('common.close')}
         contentContainerStyle={[styles.dialog, sizeStyle, {backgroundColor: colors.elevation.level3}]}>
-        <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
-          <IconDisc icon={icon} size={56} />
-          <AppText role="heading" variant="headlineMedium" style={styles.centered}>
-            {title}
-          </AppText>
-          <AppText color="onSurfaceVariant" style={styles.centered}>
-            {message}
-          </AppText>
+        <View role="alertdialog" aria-label={title} style={styles.frame}>
+          <ScrollView contentContainerStyle={styles.content}>
+            <IconDisc icon={icon} size={56} />
+            <AppText role="heading" variant="headlineMedium" style={styles.centered}>
+              {title}
+            </AppText>
+            <AppText color="onSurfaceVariant" style={styles.centered}>
+              {message}
+            </AppText>
+          </ScrollView>
           <View testID="dialog-actions" style={[styles.actions, {pointerEvents: isPastDoubleTap ? 'auto' : 'none'}]}>
             {children}
           </View>
-        </ScrollView>
+        </View>
       </Modal>
     </Portal>
   );
@@ -63,7 +65,8 @@ export const AlertDialog = ({icon, title, message, onDismiss, children}: Props) 
 
 const styles = StyleSheet.create({
   dialog: {alignSelf: 'center', borderRadius: radii.sheet},
-  content: {alignItems: 'center', gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.lg},
+  frame: {flexShrink: 1},
+  content: {alignItems: 'center', gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.sm},
   centered: {textAlign: 'center'},
-  actions: {alignSelf: 'stretch', gap: spacing.sm, marginTop: spacing.md},
+  actions: {gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.md, paddingBottom: spacing.lg},
 });

@@ -35,8 +35,10 @@ export const AppBar = ({title, onBack, onClose, actions}: AppBarProps) => {
           variant="titleLarge"
           color="onAppBar"
           numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.75}
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={styles.title}>
+          style={[styles.title, {marginLeft: onBack || onClose ? spacing.xs : spacing.md}]}>
           {title}
         </AppText>
         {actions}
@@ -47,5 +49,5 @@ export const AppBar = ({title, onBack, onClose, actions}: AppBarProps) => {
 
 const styles = StyleSheet.create({
   bar: {minHeight: 64, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs},
-  title: {flex: 1, marginLeft: spacing.md},
+  title: {flex: 1},
 });

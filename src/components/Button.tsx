@@ -24,7 +24,7 @@ const VARIANT_COLORS: Record<Variant, {container?: ColorRole; content: ColorRole
   tonal: {container: 'primaryContainer', content: 'onPrimaryContainer'},
   outlined: {content: 'primary'},
   text: {content: 'primary'},
-  destructive: {container: 'error', content: 'onError'},
+  destructive: {content: 'error'},
 };
 
 /** Paper's own button is 40 dp high and truncates its label; this one is 48 dp and wraps at large text sizes. */
@@ -50,6 +50,7 @@ export const Button = ({
         styles.button,
         container && {backgroundColor: colors[disabled ? 'surfaceDisabled' : container]},
         variant === 'outlined' && [styles.outlined, {borderColor: disabled ? colors.outlineVariant : colors.outline}],
+        variant === 'destructive' && [styles.outlined, {borderColor: colors.error}],
         variant === 'text' && styles.text,
         style,
       ]}>

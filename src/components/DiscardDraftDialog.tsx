@@ -19,6 +19,7 @@ export const DiscardDraftDialog = ({hasSavedRecipe, onDiscard, onClose}: Props) 
       onDismiss={onClose}>
       <Button
         variant="destructive"
+        icon="trash-can-outline"
         label={t('common.delete')}
         onPress={() => {
           onClose();

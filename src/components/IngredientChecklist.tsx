@@ -1,6 +1,6 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {IngredientLine} from '../domain/recipe/ingredientLines';
 import {useAppTheme} from '../styles/theme';
 import {MIN_TOUCH_SIZE, spacing} from '../styles/tokens';
@@ -10,6 +10,9 @@ import {IconButton} from './IconButton';
 import {IngredientSheet} from './IngredientSheet';
 import {Touchable} from './Touchable';
 
+// Holds "2 c. à soupe" on one line; a longer amount wraps, so that the names stay aligned.
+const MAX_AMOUNT_WIDTH = 90;
+
 export interface Checklist {
   checkedIndexes: number[];
   toggleIndex: (ingredientIndex: number) => void;
@@ -18,15 +21,18 @@ export interface Checklist {
 /** Held by the screen, so that several lists of one recipe share their check marks. */
 export const useChecklist = (initialIndexes: number[] = []): Checklist => {
   const [checkedIndexes, setCheckedIndexes] = useState(initialIndexes);
-  return {
-    checkedIndexes,
-    toggleIndex: (ingredientIndex) =>
-      setCheckedIndexes((indexes) =>
-        indexes.includes(ingredientIndex)
-          ? indexes.filter((index) => index !== ingredientIndex)
-          : [...indexes, ingredientIndex],
-      ),
-  };
+  return useMemo(
+    () => ({
+      checkedIndexes,
+      toggleIndex: (ingredientIndex) =>
+        setCheckedIndexes((indexes) =>
+          indexes.includes(ingredientIndex)
+            ? indexes.filter((index) => index !== ingredientIndex)
+            : [...indexes, ingredientIndex],
+        ),
+    }),
+    [checkedIndexes],
+  );
 };
 
 interface Props {
@@ -37,6 +43,8 @@ interface Props {
 export const IngredientChecklist = ({lines, checklist}: Props) => {
   const {t} = useTranslation();
   const {colors} = useAppTheme();
+  const {width, fontScale} = useWindowDimensions();
+  const amountWidth = Math.min(MAX_AMOUNT_WIDTH, width / 4) * fontScale;
   const [explainedLine, setExplainedLine] = useState<IngredientLine | null>(null);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
@@ -57,9 +65,9 @@ export const IngredientChecklist = ({lines, checklist}: Props) => {
                 color={isChecked ? 'primary' : 'onSurfaceVariant'}
               />
               <AppText
-                variant="titleMedium"
+                variant="titleSmall"
                 color={isChecked ? 'onSurfaceVariant' : 'primary'}
-                style={[styles.amount, isChecked && styles.checked]}>
+                style={[styles.amount, {width: amountWidth}, isChecked && styles.checked]}>
                 {line.amountText}
               </AppText>
               <AppText
@@ -102,10 +110,10 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     paddingVertical: spacing.sm,
   },
-  amount: {minWidth: 96, maxWidth: '42%'},
+  amount: {maxWidth: '42%'},
   name: {flex: 1},
   checked: {textDecorationLine: 'line-through'},
   explainButton: {marginRight: -spacing.sm},

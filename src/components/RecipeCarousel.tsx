@@ -20,7 +20,7 @@ export const RecipeCarousel = ({recipes, onRecipePress}: Props) => (
       </View>
     )}
     initialNumToRender={3}
-    windowSize={3}
+    windowSize={2}
     showsHorizontalScrollIndicator={false}
     style={styles.list}
     contentContainerStyle={styles.content}

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {RecipeSummary} from '../domain/recipe/recipe';
-import {radii, spacing} from '../styles/tokens';
+import {MAX_HEADING_FONT_SCALE, radii, spacing} from '../styles/tokens';
 import {AppText} from './AppText';
 import {formatRecipeLabel, RecipeFacts} from './RecipeFacts';
 import {RecipePicture} from './RecipePicture';
@@ -20,7 +20,7 @@ export const RecipeTile = ({recipe, onPress, pictureAspectRatio}: Props) => {
     <Touchable aria-label={formatRecipeLabel(t, recipe)} onPress={() => onPress(recipe.id)} style={styles.tile}>
       <RecipePicture recipe={recipe} style={[styles.picture, {aspectRatio: pictureAspectRatio}]} />
       <View style={styles.caption}>
-        <AppText variant="titleSmall" numberOfLines={2}>
+        <AppText variant="titleSmall" numberOfLines={2} maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}>
           {recipe.name}
         </AppText>
         <RecipeFacts recipe={recipe} />

@@ -32,8 +32,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignContent: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    columnGap: spacing.lg,
+    rowGap: spacing.xs,
   },
   title: {flexShrink: 1},
-  link: {marginRight: -spacing.md},
+  link: {marginHorizontal: -spacing.md},
 });

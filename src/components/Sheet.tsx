@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xl,
     paddingRight: spacing.md,
   },
-  title: {flex: 1},
+  title: {flex: 1, minWidth: 0},
   content: {paddingHorizontal: spacing.xl, paddingTop: spacing.xs, paddingBottom: spacing.lg},
   footer: {gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.xs, paddingBottom: spacing.lg},
 });

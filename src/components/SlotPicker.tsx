@@ -14,7 +14,7 @@ import {capitalizeText} from '../domain/text/capitalizeText';
 import {formatSlotLabel} from '../i18n/formatSlotLabel';
 import {useLanguage} from '../i18n/i18n';
 import {useAppTheme} from '../styles/theme';
-import {MIN_TOUCH_SIZE, radii, spacing} from '../styles/tokens';
+import {MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing} from '../styles/tokens';
 import {AppText, type ColorRole} from './AppText';
 import {QueryPlaceholder} from './QueryPlaceholder';
 import {Touchable} from './Touchable';
@@ -55,10 +55,14 @@ const SlotButton = ({datedSlot, dishes, recipeId, today, disabled, onSelect}: Sl
       disabled={disabled}
       onPress={() => onSelect(datedSlot)}
       style={[styles.slot, {backgroundColor: colors[container], borderColor: colors[border]}]}>
-      <AppText variant="labelMedium" color={title}>
+      <AppText maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} variant="labelMedium" color={title}>
         {t(`mealSlot.${datedSlot.slot}`)}
       </AppText>
-      <AppText variant="bodySmall" color="onSurfaceVariant" numberOfLines={refusal ? undefined : 1}>
+      <AppText
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        variant="bodySmall"
+        color="onSurfaceVariant"
+        numberOfLines={refusal ? undefined : 1}>
         {statusText}
       </AppText>
     </Touchable>
@@ -91,10 +95,16 @@ export const SlotPicker = ({weekStart, onWeekChange, weekQuery, ...selectionProp
       {listWeekDates(weekPlan.weekStart).map((date) => (
         <View key={date} style={styles.day}>
           <View aria-hidden style={styles.date}>
-            <AppText variant="labelMedium" color={date === today ? 'primary' : 'onSurfaceVariant'}>
+            <AppText
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              variant="labelMedium"
+              color={date === today ? 'primary' : 'onSurfaceVariant'}>
               {capitalizeText(formatShortWeekday(date, language))}
             </AppText>
-            <AppText variant="titleMedium" color={date === today ? 'primary' : 'onSurface'}>
+            <AppText
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              variant="titleMedium"
+              color={date === today ? 'primary' : 'onSurface'}>
               {getDayOfMonth(date)}
             </AppText>
           </View>

@@ -2,6 +2,7 @@ import type {Ref} from 'react';
 import {StyleSheet, View, type TextInput as NativeTextInput, type StyleProp, type ViewStyle} from 'react-native';
 import {TextInput, type TextInputProps} from 'react-native-paper';
 import {radii, spacing} from '../styles/tokens';
+import {Icon} from './Icon';
 import {LiveText} from './LiveText';
 
 interface Props extends Omit<TextInputProps, 'label' | 'error' | 'mode' | 'ref'> {
@@ -12,9 +13,12 @@ interface Props extends Omit<TextInputProps, 'label' | 'error' | 'mode' | 'ref'>
 }
 
 export const FieldError = ({message}: {message: string}) => (
-  <LiveText role="alert" variant="bodySmall" color="error" style={styles.error}>
-    {message}
-  </LiveText>
+  <View style={styles.error}>
+    <Icon name="alert-circle" size={16} color="error" />
+    <LiveText role="alert" variant="bodySmall" color="error" style={styles.errorText}>
+      {message}
+    </LiveText>
+  </View>
 );
 
 /** An outlined field with its error below it. */
@@ -34,5 +38,6 @@ export const TextField = ({label, errorMessage, containerStyle, ...inputProps}: 
 
 const styles = StyleSheet.create({
   outline: {borderRadius: radii.control},
-  error: {marginTop: spacing.xs, marginHorizontal: spacing.xs},
+  errorText: {flex: 1},
+  error: {flexDirection: 'row', gap: spacing.xs, marginTop: spacing.xs, marginHorizontal: spacing.xs},
 });

@@ -8,6 +8,8 @@ import {Icon, type IconName} from './Icon';
 import {TimerDigits} from './TimerDigits';
 import {Touchable} from './Touchable';
 
+export const TIMER_STRIP_HEIGHT = 56;
+
 const STATE_ICONS: Record<TimerState, IconName> = {
   running: 'timer-outline',
   paused: 'pause',
@@ -16,15 +18,18 @@ const STATE_ICONS: Record<TimerState, IconName> = {
 
 interface Props {
   timers: RecipeTimer[];
+  /** While every timer is of this recipe, its name is left out. */
+  displayedRecipeId?: string;
   onTimerPress: (timer: RecipeTimer) => void;
 }
 
-export const TimerStrip = ({timers, onTimerPress}: Props) => {
+export const TimerStrip = ({timers, displayedRecipeId, onTimerPress}: Props) => {
   const {t} = useTranslation();
   const {colors} = useAppTheme();
   if (timers.length === 0) {
     return null;
   }
+  const needsRecipeName = timers.some(({recipeId}) => recipeId !== displayedRecipeId);
   const textProps = {color: 'onSecondaryContainer', maxFontSizeMultiplier: MAX_BAR_FONT_SCALE} as const;
   return (
     <View style={{backgroundColor: colors.secondaryContainer}}>
@@ -41,11 +46,13 @@ export const TimerStrip = ({timers, onTimerPress}: Props) => {
             <View style={[styles.pill, {backgroundColor: colors.surface}]}>
               <Icon name={STATE_ICONS[timer.state]} size={18} color="onSecondaryContainer" />
               <TimerDigits timer={timer} variant="labelLarge" {...textProps} />
-              <AppText variant="bodySmall" numberOfLines={1} style={styles.recipeName} {...textProps}>
-                {timer.recipeName}
-              </AppText>
+              {needsRecipeName && (
+                <AppText variant="bodySmall" numberOfLines={1} style={styles.recipeName} {...textProps}>
+                  {timer.recipeName}
+                </AppText>
+              )}
               <AppText variant="bodySmall" {...textProps}>
-                · {timer.stepIndex + 1}
+                {needsRecipeName ? `· ${timer.stepIndex + 1}` : t('timer.shortStep', {stepNumber: timer.stepIndex + 1})}
               </AppText>
             </View>
           </Touchable>
@@ -59,7 +66,7 @@ const styles = StyleSheet.create({
   strip: {gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs},
   target: {paddingVertical: spacing.xs, borderRadius: radii.sheet},
   pill: {
-    minHeight: 40,
+    minHeight: TIMER_STRIP_HEIGHT - 4 * spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

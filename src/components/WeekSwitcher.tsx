@@ -17,7 +17,8 @@ const NAMED_WEEKS = [
 interface Props {
   weekStart: string;
   today: string;
-  dishCount: number;
+  /** `undefined` while the week is unread. */
+  dishCount: number | undefined;
   onWeekChange: (weekStart: string) => void;
 }
 
@@ -27,7 +28,8 @@ export const WeekSwitcher = ({weekStart, today, dishCount, onWeekChange}: Props)
   const rangeText = formatWeekRange(weekStart, today, useLanguage());
   const currentWeekStart = getWeekStart(today);
   const namedWeek = NAMED_WEEKS.find(({weekOffset}) => shiftWeek(currentWeekStart, weekOffset) === weekStart);
-  const countText = dishCount === 0 ? t('plan.noDish') : t('plan.dishCount', {count: dishCount});
+  const countText =
+    dishCount !== undefined && (dishCount === 0 ? t('plan.noDish') : t('plan.dishCount', {count: dishCount}));
   useAnnouncement(rangeText, {announcesOnMount: false});
   return (
     <View style={styles.row}>
@@ -46,7 +48,7 @@ export const WeekSwitcher = ({weekStart, today, dishCount, onWeekChange}: Props)
           color="onSurfaceVariant"
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.title}>
-          {namedWeek ? `${rangeText} · ${countText}` : countText}
+          {[namedWeek && rangeText, countText].filter(Boolean).join(' · ')}
         </AppText>
       </View>
       <IconButton

@@ -29,6 +29,8 @@ export const createStore = (services: StoreServices, settings: Settings) => {
       })
         .prepend(listeners.middleware)
         .concat(baseApi.middleware),
+    // By default a query's result waits for the next frame before it reaches the screen.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({autoBatch: {type: 'tick'}}),
   });
 };
 

@@ -12,6 +12,10 @@ import {recipeApi} from '../redux/endpoints/recipeEndpoints';
 import type {Services} from '../redux/services';
 import {downloadCatalog, downloadMissingImages} from '../redux/thunks/catalogThunks';
 import {FONT_ASSETS} from '../styles/typography';
+import {prefetchHome} from './prefetchHome';
+
+// The check reads every picture's row, which would hold Home's queries back in the database queue.
+const IMAGE_CHECK_DELAY_MS = 2000;
 
 export interface Session {
   store: AppStore;
@@ -49,7 +53,13 @@ export const startSession = async (services: Services): Promise<Session> => {
   deleteLeftoverFiles({database, files: services.files}).catch(() => undefined);
 
   const store = createStore({...services, database}, settings);
-  void store.dispatch(hasCatalog ? downloadMissingImages() : downloadCatalog());
+  if (!hasCatalog) {
+    void store.dispatch(downloadCatalog());
+  }
+  const imageCheckTimeout = hasCatalog
+    ? setTimeout(() => void store.dispatch(downloadMissingImages()), IMAGE_CHECK_DELAY_MS)
+    : undefined;
+  await prefetchHome(store);
   // Never unsubscribed, so that a recipe opens with its ingredient names already inflected.
   void store.dispatch(recipeApi.endpoints.getGlossary.initiate());
 
@@ -57,6 +67,7 @@ export const startSession = async (services: Services): Promise<Session> => {
     store,
     initialRoutes,
     close: () => {
+      clearTimeout(imageCheckTimeout);
       disposeStore(store);
       return database.close();
     },

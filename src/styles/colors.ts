@@ -8,6 +8,7 @@ export type AppColors = MD3Theme['colors'] & {
   pictureControl: string;
   onPictureControl: string;
   favorite: string;
+  ripple: string;
 };
 
 const SHARED_COLORS = {
@@ -31,6 +32,7 @@ const buildElevationColors = (color: string) => ({
 export const lightColors: AppColors = {
   ...SHARED_COLORS,
   appBar: '#A5361A',
+  ripple: 'rgba(42, 29, 23, 0.16)',
   primary: '#A5361A',
   onPrimary: '#FFFFFF',
   primaryContainer: '#FFDCCF',
@@ -67,6 +69,7 @@ export const lightColors: AppColors = {
 export const darkColors: AppColors = {
   ...SHARED_COLORS,
   appBar: '#7E2810',
+  ripple: 'rgba(243, 230, 222, 0.16)',
   primary: '#FFB59C',
   onPrimary: '#5A1800',
   primaryContainer: '#7E2810',

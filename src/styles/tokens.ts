@@ -7,4 +7,7 @@ export const MIN_TOUCH_SIZE = 48;
 /** Caps the system font scale in bars, whose labels have nowhere to wrap. */
 export const MAX_BAR_FONT_SCALE = 1.3;
 
+/** Caps it for headings and tile captions, where a long word would otherwise break in the middle. */
+export const MAX_HEADING_FONT_SCALE = 1.5;
+
 export const MOTION_DURATION_MS = 200;

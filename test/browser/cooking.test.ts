@@ -16,7 +16,7 @@ it('downloads the catalog, scales a recipe, keeps its timer across a reload and 
   await pressButton('Une personne de plus');
   await pressButton('Une personne de plus');
   await page.getByRole('checkbox', {name: '750 g feuilles de gboma'}).waitFor();
-  await pressButton('Commencer à cuisiner');
+  await pressButton('Cuisiner');
   await pressButton('Suivant');
   await pressButton(/^Lancer le minuteur/);
   await page.getByRole('timer').waitFor();

@@ -1,6 +1,6 @@
 import {drawSuggestion} from './drawSuggestion';
 
-const POOL = ['amiwo', 'moyo', 'dja'].map((id) => ({id, photoPath: `${id}.webp`}));
+const POOL = ['amiwo', 'moyo', 'dja'].map((id) => ({id, photoPath: `${id}.webp`, totalMin: 40}));
 
 describe('drawSuggestion', () => {
   it.each([0, 0.5, 0.999])('repeats nothing while the pool lasts, with the random value %d', (randomValue) => {
@@ -12,7 +12,13 @@ describe('drawSuggestion', () => {
   });
 
   it('prefers a recipe whose picture has arrived', () => {
-    expect(drawSuggestion([{id: 'ata', photoPath: null}, ...POOL], [], 0)).toEqual(['amiwo']);
+    expect(drawSuggestion([{id: 'ata', photoPath: null, totalMin: 40}, ...POOL], [], 0)).toEqual(['amiwo']);
+  });
+
+  it('keeps a dish that takes many hours for last', () => {
+    expect(drawSuggestion([{id: 'atassi', photoPath: 'atassi.webp', totalMin: 335}, ...POOL], [], 0)).toEqual([
+      'amiwo',
+    ]);
   });
 
   it('draws the only recipe again after others have left the pool', () => {

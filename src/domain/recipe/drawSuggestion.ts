@@ -1,6 +1,11 @@
 import type {RecipeSummary} from './recipe';
 
-type Candidate = Pick<RecipeSummary, 'id' | 'photoPath'>;
+type Candidate = Pick<RecipeSummary, 'id' | 'photoPath' | 'totalMin'>;
+
+const SAME_DAY_MAX_MINUTES = 180;
+
+const preferMatching = (candidates: Candidate[], isPreferred: (candidate: Candidate) => boolean): Candidate[] =>
+  candidates.some(isPreferred) ? candidates.filter(isPreferred) : candidates;
 
 /**
  * Draws a recipe that is not in `drawnIds` and returns the new list, which ends with it. Once the pool is used up
@@ -11,8 +16,9 @@ export const drawSuggestion = (pool: Candidate[], drawnIds: string[], randomValu
   const isPoolUsedUp = undrawn.length === 0;
   const candidates = isPoolUsedUp ? pool.filter(({id}) => id !== drawnIds.at(-1)) : undrawn;
   // While pictures are still downloading, the card shows the dishes that have theirs.
-  const withPicture = candidates.filter(({photoPath}) => photoPath !== null);
-  const preferred = withPicture.length > 0 ? withPicture : candidates;
+  const withPicture = preferMatching(candidates, ({photoPath}) => photoPath !== null);
+  // A dish that soaks or marinates for hours is no answer to "now", so those come last.
+  const preferred = preferMatching(withPicture, ({totalMin}) => totalMin <= SAME_DAY_MAX_MINUTES);
   const drawn = preferred[Math.floor(randomValue * preferred.length)];
   if (!drawn) {
     return drawnIds;

@@ -3,7 +3,7 @@ import type {FavoriteRecipe} from '../../domain/recipe/favorite';
 import {baseApi, createQueryFn} from './baseApi';
 
 // The heart changes before the write. The invalidation that follows, on failure too, puts the true state back.
-const favoriteApi = baseApi.injectEndpoints({
+export const favoriteApi = baseApi.injectEndpoints({
   endpoints: (builder) => ({
     getFavorites: builder.query<FavoriteRecipe[], void>({
       queryFn: createQueryFn(({database}) => listFavorites(database)),

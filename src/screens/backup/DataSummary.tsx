@@ -14,7 +14,7 @@ const COUNT_ROWS: {name: keyof PersonalDataCounts; icon: IconName}[] = [
   {name: 'noteCount', icon: 'note-text-outline'},
   {name: 'favoriteCount', icon: 'heart-outline'},
   {name: 'planEntryCount', icon: 'calendar-text-outline'},
-  {name: 'shoppingItemCount', icon: 'cart-outline'},
+  {name: 'shoppingItemCount', icon: 'basket-outline'},
 ];
 
 interface Props {
@@ -37,7 +37,7 @@ export const DataSummary = ({title, counts, includesSettings}: Props) => {
 
   return (
     <View style={styles.summary}>
-      <AppText role="heading" variant="labelMedium" color="primary" style={styles.title}>
+      <AppText role="heading" variant="titleSmall" color="primary" style={styles.title}>
         {title}
       </AppText>
       <Card>

@@ -15,10 +15,8 @@ import {CookActions} from './CookActions';
 import {CookFooter} from './CookFooter';
 import {DonePage} from './DonePage';
 import {Pager} from './Pager';
-import {StepIngredients} from './StepIngredients';
+import {StepPage} from './StepPage';
 import {StepProgress} from './StepProgress';
-import {StepText} from './StepText';
-import {StepTimers} from './StepTimers';
 import {useReadAloud} from './useReadAloud';
 import {useScreenAwake} from './useScreenAwake';
 
@@ -62,17 +60,16 @@ export const CookSession = ({recipe, servings, pageIndex, checkedIndexes, naviga
     if (!step) {
       return <DonePage recipe={recipe} hasNote={Boolean(note)} onEditNote={openNoteEditor} />;
     }
-    const mentions = mentionsByStep[stepIndex] ?? [];
     return (
       <>
         {note && stepIndex === 0 && <NoteCard text={note.text} onEdit={openNoteEditor} />}
-        <StepText text={step.text} mentions={mentions} />
-        <StepTimers recipeId={recipe.id} servings={servings} step={step} stepIndex={stepIndex} />
-        <StepIngredients
+        <StepPage
+          recipeId={recipe.id}
+          servings={servings}
+          step={step}
+          stepIndex={stepIndex}
           lines={ingredientLines}
           mentionsByStep={mentionsByStep}
-          stepIndex={stepIndex}
-          servings={servings}
           checklist={checklist}
         />
       </>
@@ -87,7 +84,11 @@ export const CookSession = ({recipe, servings, pageIndex, checkedIndexes, naviga
       footer={
         <CookFooter pageIndex={pageIndex} isDone={isDone} onPageChange={showPage} onFinish={navigation.goBack} />
       }>
-      <TimerStrip timers={timers} onTimerPress={(timer) => navigation.dispatch(createTimerStepAction(timer))} />
+      <TimerStrip
+        timers={timers}
+        displayedRecipeId={recipe.id}
+        onTimerPress={(timer) => navigation.dispatch(createTimerStepAction(timer))}
+      />
       <StepProgress stepCount={steps.length} pageIndex={pageIndex} />
       <Pager pageCount={steps.length + 1} pageIndex={pageIndex} onPageChange={showPage} renderPage={renderPage} />
     </Screen>

@@ -7,6 +7,7 @@ import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native';
+import {usePaintedValue} from '../../components/usePaintedValue';
 import {spacing} from '../../styles/tokens';
 
 interface Props {
@@ -21,6 +22,8 @@ export const Pager = ({pageCount, pageIndex, onPageChange, renderPage}: Props) =
   const {width} = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
   const scrolledPageIndex = useRef(pageIndex);
+  // The neighbors of a new page mount once that page is on screen.
+  const paintedPageIndex = usePaintedValue(pageIndex) ?? NaN;
 
   // A change that came from a swipe needs no scroll, which would pull the page from under the finger.
   useEffect(() => {
@@ -52,7 +55,7 @@ export const Pager = ({pageCount, pageIndex, onPageChange, renderPage}: Props) =
       onContentSizeChange={() => scrollRef.current?.scrollTo({x: pageIndex * width, animated: false})}>
       {Array.from({length: pageCount}, (_, index) => (
         <View key={index} aria-hidden={index !== pageIndex} style={[styles.page, {width}]}>
-          {Math.abs(index - pageIndex) <= 1 && (
+          {(index === pageIndex || Math.abs(index - paintedPageIndex) <= 1) && (
             <ScrollView contentContainerStyle={styles.pageContent}>{renderPage(index)}</ScrollView>
           )}
         </View>

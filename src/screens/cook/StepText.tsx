@@ -1,14 +1,10 @@
 import {Fragment} from 'react';
-import {useTranslation} from 'react-i18next';
-import {StyleSheet, Text, View} from 'react-native';
+import {StyleSheet, Text} from 'react-native';
 import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
 import type {IngredientMention} from '../../domain/cooking/ingredientMentions';
 import type {Settings} from '../../domain/settings/settings';
-import {useAppDispatch, useSetting} from '../../redux/hooks/storeHooks';
-import {speakText} from '../../redux/thunks/speechThunks';
+import {useSetting} from '../../redux/hooks/storeHooks';
 import {useAppTheme} from '../../styles/theme';
-import {spacing} from '../../styles/tokens';
 import {fontFamilies} from '../../styles/typography';
 
 const FONT_SIZES: Record<Settings['cookTextSize'], number> = {small: 22, medium: 26, large: 32};
@@ -21,36 +17,23 @@ interface Props {
   mentions: IngredientMention[];
 }
 
-/** The step in large text with its ingredients highlighted, and the button that reads it again. */
+/** The step in large text with its ingredients highlighted. */
 export const StepText = ({text, mentions}: Props) => {
-  const {t} = useTranslation();
   const {colors} = useAppTheme();
-  const dispatch = useAppDispatch();
   const fontSize = FONT_SIZES[useSetting('cookTextSize')];
   return (
-    <View style={styles.container}>
-      <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} style={{fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO}}>
-        {mentions.map(({startIndex, endIndex}, mentionIndex) => (
-          <Fragment key={startIndex}>
-            {text.slice(mentions[mentionIndex - 1]?.endIndex, startIndex)}
-            <Text style={[styles.mention, {color: colors.primary}]}>{text.slice(startIndex, endIndex)}</Text>
-          </Fragment>
-        ))}
-        {text.slice(mentions.at(-1)?.endIndex)}
-      </AppText>
-      <Button
-        variant="tonal"
-        icon="replay"
-        label={t('cook.repeat')}
-        onPress={() => void dispatch(speakText(text))}
-        style={styles.repeatButton}
-      />
-    </View>
+    <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} style={{fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO}}>
+      {mentions.map(({startIndex, endIndex}, mentionIndex) => (
+        <Fragment key={startIndex}>
+          {text.slice(mentions[mentionIndex - 1]?.endIndex, startIndex)}
+          <Text style={[styles.mention, {color: colors.primary}]}>{text.slice(startIndex, endIndex)}</Text>
+        </Fragment>
+      ))}
+      {text.slice(mentions.at(-1)?.endIndex)}
+    </AppText>
   );
 };
 
 const styles = StyleSheet.create({
-  container: {gap: spacing.md},
   mention: {fontFamily: fontFamilies.semiBold},
-  repeatButton: {alignSelf: 'flex-start'},
 });

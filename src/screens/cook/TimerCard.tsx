@@ -66,8 +66,8 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderWidth: 2,
   },
-  clock: {flexGrow: 1, paddingLeft: spacing.xs},
-  controls: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  addMinuteButton: {paddingHorizontal: spacing.md},
+  clock: {flexGrow: 100, paddingLeft: spacing.xs},
+  controls: {flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  addMinuteButton: {flexGrow: 1, paddingHorizontal: spacing.md},
   cancelButton: {borderWidth: 1},
 });

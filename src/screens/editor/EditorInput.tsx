@@ -15,6 +15,8 @@ interface InputProps extends Omit<ComponentProps<typeof TextField>, 'value' | 'o
   flex?: {basis: number; grow: number};
   /** A whole number of minutes, with the unit after it. */
   isMinutes?: boolean;
+  /** One line of text that wraps instead of scrolling out of sight. */
+  isWrapping?: boolean;
 }
 
 const NEXT_FIELD_PROPS = {
@@ -27,6 +29,7 @@ const EditorInput = ({
   fieldKey,
   flex,
   isMinutes = false,
+  isWrapping = false,
   ...fieldProps
 }: InputProps & {fieldKey: FieldKey; value: string; onChangeText: (text: string) => void}) => {
   const {t} = useTranslation();
@@ -40,6 +43,7 @@ const EditorInput = ({
       autoComplete="off"
       containerStyle={flex && {flexBasis: flex.basis * fontScale, flexGrow: flex.grow, flexShrink: 1}}
       {...(!fieldProps.multiline && NEXT_FIELD_PROPS)}
+      {...(isWrapping && {multiline: true, scrollEnabled: false})}
       {...(isMinutes && {inputMode: 'numeric', right: <TextInput.Affix text={t('editor.minutes')} />})}
       {...fieldProps}
     />

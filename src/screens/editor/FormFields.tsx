@@ -91,7 +91,7 @@ const MoodTagField = () => {
 export const MainFields = () => (
   <View style={styles.fields}>
     <View>
-      <FormInput fieldName="name" autoCorrect={false} />
+      <FormInput fieldName="name" isWrapping autoCorrect={false} />
       <EditorError fieldKey="name" />
     </View>
     <CategoryField />

@@ -53,12 +53,13 @@ const IngredientFields = ({rowId, rowNumber}: {rowId: string; rowNumber: number}
             aria-label={t('editor.ingredients.unitLabel', {rowNumber})}
             autoCapitalize="none"
             autoCorrect={false}
-            flex={{basis: 100, grow: 1}}
+            flex={{basis: 92, grow: 1}}
             contentStyle={styles.narrowInput}
           />
           <RowInput
             row={row}
             fieldName="name"
+            isWrapping
             label={t('editor.ingredients.name')}
             aria-label={t('editor.ingredients.nameLabel', {rowNumber})}
             autoCapitalize="none"

@@ -48,7 +48,7 @@ const StepFields = ({rowId, index, onOpenMenu}: StepPosition & {onOpenMenu: (ste
             flex={{basis: 128, grow: 0}}
           />
           <IconButton
-            icon="dots-horizontal"
+            icon="dots-vertical"
             label={t('editor.steps.menu', {rowNumber})}
             onPress={() => onOpenMenu({rowId, index})}
           />

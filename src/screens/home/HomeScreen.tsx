@@ -3,6 +3,7 @@ import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {AppBarAction} from '../../components/AppBar';
+import {usePaintedValue} from '../../components/usePaintedValue';
 import {QueryPlaceholder} from '../../components/QueryPlaceholder';
 import {Screen} from '../../components/Screen';
 import {HOME_CATEGORIES} from '../../domain/recipe/recipe';
@@ -20,6 +21,8 @@ export const HomeScreen = ({navigation}: TabScreenProps<'Home'>) => {
   useScrollToTop(scrollRef);
   const mainCoursesQuery = useGetMainCoursesQuery();
   const mainCourses = mainCoursesQuery.data;
+  // The other rows start below the fold.
+  const areAllRowsShown = usePaintedValue(mainCourses !== undefined);
   const openRecipe = (recipeId: string) => navigation.navigate('Recipe', {recipeId});
 
   return (
@@ -37,7 +40,7 @@ export const HomeScreen = ({navigation}: TabScreenProps<'Home'>) => {
           <CatalogStatus />
           {mainCourses.length > 0 && <SuggestionSection mainCourses={mainCourses} onRecipePress={openRecipe} />}
           <TodayMeals navigation={navigation} />
-          {HOME_CATEGORIES.map((category) => (
+          {HOME_CATEGORIES.slice(0, areAllRowsShown ? undefined : 1).map((category) => (
             <CategoryRow
               key={category}
               category={category}

@@ -1,15 +1,20 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {FavoriteButton} from '../../components/FavoriteButton';
+import {IconButton} from '../../components/IconButton';
 import {formatRecipeLabel, RecipeFacts} from '../../components/RecipeFacts';
 import {RecipePicture} from '../../components/RecipePicture';
 import {Touchable} from '../../components/Touchable';
 import type {RecipeSummary} from '../../domain/recipe/recipe';
 import {useFavorite} from '../../redux/hooks/useFavorite';
+import {useAppTheme} from '../../styles/theme';
 import {spacing} from '../../styles/tokens';
+
+// In dp at the default text size. On a narrower screen the button's label would leave no room for the name.
+const MIN_WIDTH_FOR_LABEL = 340;
 
 interface Props {
   recipe: RecipeSummary;
@@ -20,6 +25,8 @@ interface Props {
 
 export const SuggestionCard = ({recipe, onPress, onReshuffle}: Props) => {
   const {t} = useTranslation();
+  const {colors} = useAppTheme();
+  const {width, fontScale} = useWindowDimensions();
   const favoriteProps = useFavorite(recipe);
   return (
     <Card testID="suggestion-card">
@@ -39,15 +46,24 @@ export const SuggestionCard = ({recipe, onPress, onReshuffle}: Props) => {
           </AppText>
           <RecipeFacts recipe={recipe} />
         </Touchable>
-        {onReshuffle && (
-          <Button
-            variant="tonal"
-            icon="shuffle-variant"
-            label={t('home.reshuffle')}
-            onPress={onReshuffle}
-            style={styles.reshuffle}
-          />
-        )}
+        {onReshuffle &&
+          (width / fontScale < MIN_WIDTH_FOR_LABEL ? (
+            <IconButton
+              icon="shuffle-variant"
+              color="onPrimaryContainer"
+              label={t('home.reshuffle')}
+              onPress={onReshuffle}
+              style={[styles.reshuffle, {backgroundColor: colors.primaryContainer}]}
+            />
+          ) : (
+            <Button
+              variant="tonal"
+              icon="shuffle-variant"
+              label={t('home.reshuffle')}
+              onPress={onReshuffle}
+              style={styles.reshuffle}
+            />
+          ))}
       </View>
     </Card>
   );

@@ -3,7 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
-import {Chip, ChipGroup} from '../../components/Chip';
+import {Chip} from '../../components/Chip';
+import {ChipScroller} from '../../components/ChipScroller';
 import {drawSuggestion} from '../../domain/recipe/drawSuggestion';
 import {matchesMoment, MOMENTS, type Moment} from '../../domain/recipe/moment';
 import type {Recipe, RecipeSummary} from '../../domain/recipe/recipe';
@@ -37,7 +38,7 @@ export const SuggestionSection = ({mainCourses, onRecipePress}: Props) => {
       <AppText role="heading" variant="headlineMedium">
         {t('home.question')}
       </AppText>
-      <ChipGroup>
+      <ChipScroller>
         {MOMENTS.map((option) => (
           <Chip
             key={option}
@@ -47,7 +48,7 @@ export const SuggestionSection = ({mainCourses, onRecipePress}: Props) => {
             onPress={() => setMoment(option)}
           />
         ))}
-      </ChipGroup>
+      </ChipScroller>
       {suggestion ? (
         <SuggestionCard
           recipe={suggestion}

@@ -112,8 +112,8 @@ export const TodayMeals = ({navigation}: Pick<TabScreenProps<'Home'>, 'navigatio
 };
 
 const styles = StyleSheet.create({
-  meals: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: spacing.sm},
-  meal: {flexGrow: 1, flexShrink: 1},
+  meals: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  meal: {flexGrow: 1, flexShrink: 1, justifyContent: 'center'},
   dish: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: 6},
   picture: {width: 48, height: 48, borderRadius: radii.control},
   caption: {flex: 1},

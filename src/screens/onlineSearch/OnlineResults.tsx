@@ -4,6 +4,7 @@ import {FlatList, StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {DraftCard} from '../../components/DraftCard';
+import {IconDisc} from '../../components/IconDisc';
 import {Sheet} from '../../components/Sheet';
 import {formatAmount} from '../../domain/quantity/amount';
 import type {RecipeDraft} from '../../domain/recipe/recipe';
@@ -61,6 +62,7 @@ export const OnlineResults = ({drafts, onImport}: Props) => {
             name={draft.name}
             ingredientCount={draft.ingredients.length}
             stepCount={draft.steps.length}
+            picture={<IconDisc icon="web" size={48} />}
             onPress={() => setPreview({draft, isVisible: true})}
           />
         )}
@@ -92,5 +94,5 @@ export const OnlineResults = ({drafts, onImport}: Props) => {
 
 const styles = StyleSheet.create({
   list: {gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
-  section: {gap: spacing.xs, marginBottom: spacing.lg},
+  section: {gap: spacing.sm, marginBottom: spacing.lg},
 });

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
+import {IconButton} from '../../components/IconButton';
 import {MessageState} from '../../components/MessageState';
 import {LoadingState} from '../../components/QueryPlaceholder';
 import {Screen} from '../../components/Screen';
@@ -10,12 +11,14 @@ import type {RecipeDraft} from '../../domain/recipe/recipe';
 import type {StackScreenProps} from '../../navigation/routes';
 import {useAppDispatch} from '../../redux/hooks/storeHooks';
 import {importDraft} from '../../redux/thunks/ownRecipeThunks';
+import {useAppTheme} from '../../styles/theme';
 import {spacing} from '../../styles/tokens';
 import {OnlineResults} from './OnlineResults';
 import {useOnlineSearch} from './useOnlineSearch';
 
 export const OnlineSearchScreen = ({navigation}: StackScreenProps<'OnlineSearch'>) => {
   const {t} = useTranslation();
+  const {colors} = useAppTheme();
   const dispatch = useAppDispatch();
   const [text, setText] = useState('');
   const {search, submitSearch} = useOnlineSearch();
@@ -75,11 +78,13 @@ export const OnlineSearchScreen = ({navigation}: StackScreenProps<'OnlineSearch'
             autoFocus
           />
         </View>
-        <Button
+        <IconButton
+          icon="arrow-right"
+          color="onPrimaryContainer"
           label={t('onlineSearch.submit')}
           disabled={text.trim() === ''}
           onPress={submitText}
-          style={styles.submit}
+          style={{backgroundColor: colors.primaryContainer}}
         />
       </View>
       {renderResults()}
@@ -88,7 +93,6 @@ export const OnlineSearchScreen = ({navigation}: StackScreenProps<'OnlineSearch'
 };
 
 const styles = StyleSheet.create({
-  searchRow: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, padding: spacing.lg},
-  field: {flexBasis: 200, flexGrow: 100},
-  submit: {flexGrow: 1},
+  searchRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.lg},
+  field: {flex: 1},
 });

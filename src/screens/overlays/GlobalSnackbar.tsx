@@ -6,7 +6,9 @@ import Animated, {FadeInDown} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '../../components/AppText';
 import {LiveText} from '../../components/LiveText';
+import {TIMER_STRIP_HEIGHT} from '../../components/TimerStrip';
 import {Touchable} from '../../components/Touchable';
+import {useTimers} from '../../redux/endpoints/timerEndpoints';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
 import {snackbarDismissed, type SnackbarMessage} from '../../redux/slices/snackbarSlice';
 import {useAppTheme} from '../../styles/theme';
@@ -22,6 +24,7 @@ const Snackbar = ({message, action}: SnackbarMessage) => {
   const dispatch = useAppDispatch();
   const {colors} = useAppTheme();
   const insets = useSafeAreaInsets();
+  const stripHeight = useTimers().length > 0 ? TIMER_STRIP_HEIGHT : 0;
   const keyboardHeight = useKeyboardState(({isVisible, height}) => (isVisible ? height : 0));
   const [isScreenReaderEnabled, setIsScreenReaderEnabled] = useState(false);
   const durationMs = action && isScreenReaderEnabled ? SCREEN_READER_DURATION_MS : DISPLAY_DURATION_MS;
@@ -36,9 +39,9 @@ const Snackbar = ({message, action}: SnackbarMessage) => {
     <Portal>
       <Animated.View
         entering={FadeInDown.duration(MOTION_DURATION_MS)}
-        style={[styles.frame, {bottom: BOTTOM_OFFSET + Math.max(insets.bottom, keyboardHeight)}]}>
+        style={[styles.frame, {bottom: BOTTOM_OFFSET + stripHeight + Math.max(insets.bottom, keyboardHeight)}]}>
         <View style={[styles.snackbar, {backgroundColor: colors.inverseSurface}]}>
-          <LiveText role="alert" color="inverseOnSurface" style={styles.message}>
+          <LiveText role="alert" numberOfLines={5} color="inverseOnSurface" style={styles.message}>
             {message}
           </LiveText>
           {action && (

@@ -1,6 +1,6 @@
 import {useState, type ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Button} from '../../components/Button';
 import {Sheet} from '../../components/Sheet';
 import {SlotPicker} from '../../components/SlotPicker';
@@ -13,6 +13,9 @@ import {useAppDispatch} from '../../redux/hooks/storeHooks';
 import {useAddToPlan} from '../../redux/hooks/useAddToPlan';
 import {useWeekBrowser} from '../../redux/hooks/useWeekBrowser';
 import {snackbarShown} from '../../redux/slices/snackbarSlice';
+
+// On a narrower screen the icon would push the footer onto two rows.
+const MIN_WIDTH_FOR_ICON = 360;
 
 // A component of its own, so that the plan is read only once the sheet opens.
 const UpcomingSlots = (props: Pick<ComponentProps<typeof SlotPicker>, 'recipeId' | 'disabled' | 'onSelect'>) => (
@@ -28,6 +31,7 @@ interface Props {
 export const AddToPlanButton = ({recipe, servings, navigation}: Props) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const {width} = useWindowDimensions();
   const addToPlan = useAddToPlan();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
@@ -50,6 +54,7 @@ export const AddToPlanButton = ({recipe, servings, navigation}: Props) => {
     <>
       <Button
         variant="outlined"
+        icon={width >= MIN_WIDTH_FOR_ICON ? 'calendar-plus' : undefined}
         label={t('recipe.addToPlan')}
         onPress={() => setIsSheetVisible(true)}
         style={styles.button}

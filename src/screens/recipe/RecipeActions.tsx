@@ -103,7 +103,12 @@ export const RecipeActions = ({recipe, servings, navigation}: Props) => {
           title={t('recipeActions.deleteTitle', {name: recipe.name})}
           message={t('recipeActions.deleteMessage')}
           onDismiss={() => setIsDeleteDialogVisible(false)}>
-          <Button variant="destructive" label={t('recipeActions.delete')} onPress={() => void deleteRecipe()} />
+          <Button
+            variant="destructive"
+            icon="trash-can-outline"
+            label={t('recipeActions.delete')}
+            onPress={() => void deleteRecipe()}
+          />
           <Button variant="text" label={t('common.cancel')} onPress={() => setIsDeleteDialogVisible(false)} />
         </AlertDialog>
       )}

@@ -3,18 +3,15 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
+import {useHasPainted} from '../../components/usePaintedValue';
 import {FavoriteButton} from '../../components/FavoriteButton';
 import {IngredientChecklist, useChecklist} from '../../components/IngredientChecklist';
-import {NoteCard} from '../../components/NoteCard';
-import {RecipeCarousel} from '../../components/RecipeCarousel';
 import {RecipePicture} from '../../components/RecipePicture';
 import {Screen} from '../../components/Screen';
 import {SectionHeader} from '../../components/SectionHeader';
 import {ServingsStepper} from '../../components/ServingsStepper';
 import type {Recipe} from '../../domain/recipe/recipe';
 import type {StackScreenProps} from '../../navigation/routes';
-import {useGetNoteQuery} from '../../redux/endpoints/noteEndpoints';
-import {useGetAccompanimentsQuery} from '../../redux/endpoints/recipeEndpoints';
 import {useTimers} from '../../redux/endpoints/timerEndpoints';
 import {useSetting} from '../../redux/hooks/storeHooks';
 import {useFavorite} from '../../redux/hooks/useFavorite';
@@ -22,13 +19,14 @@ import {useIngredientLines} from '../../redux/hooks/useIngredientLines';
 import {spacing} from '../../styles/tokens';
 import {AddToPlanButton} from './AddToPlanButton';
 import {RecipeActions} from './RecipeActions';
-import {RecipeCredit} from './RecipeCredit';
 import {RecipeIntroduction} from './RecipeIntroduction';
-import {StepList} from './StepList';
+import {RecipeMethod} from './RecipeMethod';
 import {useHasDraft} from './useHasDraft';
 
 const PICTURE_ASPECT_RATIO = 1.45;
 const PLACEHOLDER_ASPECT_RATIO = 2.6;
+// As many ingredients as can show under the picture without scrolling.
+const FIRST_LINE_COUNT = 4;
 // How far below the picture the name ends.
 const NAME_OFFSET = 64;
 
@@ -49,13 +47,11 @@ export const RecipeDetail = ({recipe, plannedServings, navigation}: Props) => {
   const hasDraft = useHasDraft(recipe);
   const latestTimer = useTimers().findLast((timer) => timer.recipeId === recipeId);
   const favoriteProps = useFavorite(recipe);
-  const {data: note} = useGetNoteQuery(recipeId);
-  const {data: accompaniments = []} = useGetAccompanimentsQuery(recipeId);
+  const hasPainted = useHasPainted();
 
   const pictureHeight =
     useWindowDimensions().width / (recipe.photoPath === null ? PLACEHOLDER_ASPECT_RATIO : PICTURE_ASPECT_RATIO);
   const [isNameScrolledOut, setIsNameScrolledOut] = useState(false);
-  const openNoteEditor = () => navigation.navigate('Note', {recipeId});
   // With a timer running, the dish is already on the stove.
   const startCooking = () =>
     navigation.navigate('Cook', {
@@ -98,26 +94,12 @@ export const RecipeDetail = ({recipe, plannedServings, navigation}: Props) => {
             <SectionHeader title={t('ingredients.title')}>
               <ServingsStepper servings={servings} onChange={setChosenServings} />
             </SectionHeader>
-            <IngredientChecklist lines={ingredientLines} checklist={checklist} />
+            <IngredientChecklist
+              lines={hasPainted ? ingredientLines : ingredientLines.slice(0, FIRST_LINE_COUNT)}
+              checklist={checklist}
+            />
           </View>
-          {note ? (
-            <NoteCard text={note.text} onEdit={openNoteEditor} />
-          ) : (
-            <Button variant="outlined" icon="note-plus-outline" label={t('note.add')} onPress={openNoteEditor} />
-          )}
-          <StepList steps={recipe.steps} />
-          {recipe.originUrl !== null && <RecipeCredit originUrl={recipe.originUrl} />}
-          {accompaniments.length > 0 && (
-            <View>
-              <SectionHeader title={t('recipe.servedWith')} />
-              <RecipeCarousel
-                recipes={accompaniments}
-                onRecipePress={(accompanimentId) =>
-                  navigation.push('Recipe', {recipeId: accompanimentId, servings: chosenServings})
-                }
-              />
-            </View>
-          )}
+          {hasPainted && <RecipeMethod recipe={recipe} chosenServings={chosenServings} navigation={navigation} />}
         </View>
       </ScrollView>
     </Screen>

@@ -49,5 +49,5 @@ export const FilterButton = ({selectedCount, totalCount, ...formProps}: Props) =
 
 const styles = StyleSheet.create({
   // Leaves room for the title at large text sizes.
-  clearButton: {maxWidth: '56%'},
+  clearButton: {flexShrink: 1, maxWidth: '50%'},
 });

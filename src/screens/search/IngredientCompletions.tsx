@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {Chip} from '../../components/Chip';
+import {ChipScroller} from '../../components/ChipScroller';
 import type {SearchFilters} from '../../domain/search/search';
 import {useGetIngredientCompletionsQuery} from '../../redux/endpoints/searchEndpoints';
-import {ChipScroller} from './ChipScroller';
 
 interface Props {
   query: string;

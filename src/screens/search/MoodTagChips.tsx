@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {Chip} from '../../components/Chip';
+import {ChipScroller} from '../../components/ChipScroller';
 import {MOOD_TAGS, type MoodTag} from '../../domain/recipe/recipe';
 import {findMoodTags} from '../../domain/search/findMoodTags';
 import {toggleValue} from '../../domain/search/toggleValue';
-import {ChipScroller} from './ChipScroller';
 
 interface Props {
   query: string;

@@ -1,7 +1,7 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components/Screen';
-import {formatDay} from '../../domain/plan/formatDates';
+import {formatShortWeekday, getDayOfMonth} from '../../domain/plan/formatDates';
 import {useLanguage} from '../../i18n/i18n';
 import type {StackScreenProps} from '../../navigation/routes';
 import {useAddToPlan} from '../../redux/hooks/useAddToPlan';
@@ -31,7 +31,10 @@ export const RecipePickerScreen = ({navigation, route}: StackScreenProps<'Recipe
 
   return (
     <Screen
-      title={t('search.pickerTitle', {slot: t(`mealSlot.${slot}`), day: formatDay(date, language)})}
+      title={t('search.pickerTitle', {
+        slot: t(`mealSlot.${slot}`),
+        day: `${formatShortWeekday(date, language)} ${getDayOfMonth(date)}`,
+      })}
       onClose={navigation.goBack}
       keyboardBehavior="resize">
       <RecipeSearch onRecipePress={pickRecipe} />

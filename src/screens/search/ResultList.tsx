@@ -1,6 +1,7 @@
 import {useScrollToTop} from '@react-navigation/native';
 import {memo, useEffect, useMemo, useRef} from 'react';
 import {FlatList, Keyboard, StyleSheet} from 'react-native';
+import {usePaintedValue} from '../../components/usePaintedValue';
 import {QueryPlaceholder} from '../../components/QueryPlaceholder';
 import type {Search, SearchResult} from '../../domain/search/search';
 import {useSearchRecipesInfiniteQuery} from '../../redux/endpoints/searchEndpoints';
@@ -9,6 +10,9 @@ import {EmptyResults} from './EmptyResults';
 import {ResultCard} from './ResultCard';
 import {SearchControls} from './SearchControls';
 import type {UpdateSearch} from './useSearchState';
+
+// One screenful.
+const FIRST_CARD_COUNT = 5;
 
 interface Props {
   search: Search;
@@ -27,7 +31,8 @@ export const ResultList = memo(function ResultList({search, onSearchChange, onRe
   const firstPage = data?.pages[0];
 
   // Compared by value: a refetch or a further page of the same search keeps the scroll position.
-  const displayedSearchKey = JSON.stringify(firstPage?.search);
+  const displayedSearchKey = JSON.stringify(firstPage?.search ?? null);
+  const hasPainted = usePaintedValue(displayedSearchKey) === displayedSearchKey;
   useEffect(() => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
   }, [displayedSearchKey]);
@@ -37,11 +42,10 @@ export const ResultList = memo(function ResultList({search, onSearchChange, onRe
   }
   const {search: displayedSearch, totalCount} = firstPage;
   return (
-    // FlashList recycles rows, which leaves their focus order different from the sort order.
     <FlatList
       ref={listRef}
       testID="search-results"
-      data={results}
+      data={hasPainted ? results : results?.slice(0, FIRST_CARD_COUNT)}
       keyExtractor={({id}) => id}
       renderItem={({item}) => <ResultCard result={item} query={displayedSearch.query} onPress={onRecipePress} />}
       // The controls scroll away: pinned, they would leave no room for results above a small phone's keyboard.
@@ -54,11 +58,11 @@ export const ResultList = memo(function ResultList({search, onSearchChange, onRe
         />
       }
       ListEmptyComponent={<EmptyResults search={displayedSearch} onSearchChange={onSearchChange} />}
-      onEndReached={hasNextPage && !isFetching ? () => void fetchNextPage() : undefined}
+      onEndReached={hasPainted && hasNextPage && !isFetching ? () => void fetchNextPage() : undefined}
       onEndReachedThreshold={1.5}
       onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
-      initialNumToRender={7}
+      initialNumToRender={FIRST_CARD_COUNT}
       windowSize={5}
       contentContainerStyle={styles.content}
     />

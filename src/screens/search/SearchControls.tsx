@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Chip, ChipGroup} from '../../components/Chip';
+import {ChipScroller} from '../../components/ChipScroller';
 import {LiveText} from '../../components/LiveText';
 import {SEARCH_MODES, type Search, type SearchFilters} from '../../domain/search/search';
 import {spacing} from '../../styles/tokens';
-import {ChipScroller} from './ChipScroller';
 import {FilterButton} from './FilterButton';
 import {listSelectedOptions} from './filterOptions';
 import {IngredientCompletions} from './IngredientCompletions';

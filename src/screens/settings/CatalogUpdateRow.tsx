@@ -67,7 +67,7 @@ export const CatalogUpdateRow = () => {
           <DownloadProgress progress={download.progress} />
         ) : (
           hasAsked && (
-            <LiveText role="alert" color={download.result?.status === 'failed' ? 'error' : 'secondary'}>
+            <LiveText role="alert" color={download.result?.status === 'failed' ? 'error' : 'onSurface'}>
               {formatStatus(t, download, Boolean(catalogMeta))}
             </LiveText>
           )

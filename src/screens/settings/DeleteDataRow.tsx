@@ -48,7 +48,6 @@ export const DeleteDataRow = ({onBackUp}: {onBackUp: () => void}) => {
           })}
           onDismiss={() => setPhase('idle')}>
           <Button
-            variant="tonal"
             icon="export-variant"
             label={t('settings.deleteData.backUpFirst')}
             onPress={() => {
@@ -56,7 +55,12 @@ export const DeleteDataRow = ({onBackUp}: {onBackUp: () => void}) => {
               onBackUp();
             }}
           />
-          <Button variant="destructive" label={t('settings.deleteData.confirm')} onPress={() => void deleteData()} />
+          <Button
+            variant="destructive"
+            icon="trash-can-outline"
+            label={t('settings.deleteData.confirm')}
+            onPress={() => void deleteData()}
+          />
           <Button variant="text" label={t('common.cancel')} onPress={() => setPhase('idle')} />
         </AlertDialog>
       )}

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
-import {spacing} from '../../styles/tokens';
+import {spacing} from '../styles/tokens';
 
 /** One row of chips that scrolls sideways, through the page's padding to the screen's edges. */
 export const ChipScroller = ({children}: {children: ReactNode}) => (
