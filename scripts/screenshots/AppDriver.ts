@@ -6,7 +6,7 @@ type Role = Parameters<Page['getByRole']>[0];
 type TabName = 'Home' | 'Search' | 'Favorites' | 'Planner' | 'MyRecipes';
 
 const CATALOG_TIMEOUT_MS = 120_000;
-const SNACKBAR_TIMEOUT_MS = 10_000;
+const SNACKBAR_TIMEOUT_MS = 25_000;
 
 /** What a user does on the page. */
 export class AppDriver {

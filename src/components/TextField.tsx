@@ -31,12 +31,15 @@ export const TextField = ({label, errorMessage, containerStyle, ...inputProps}: 
       error={errorMessage !== undefined}
       outlineStyle={styles.outline}
       {...inputProps}
+      style={[styles.input, inputProps.style]}
     />
     {errorMessage !== undefined && <FieldError message={errorMessage} />}
   </View>
 );
 
 const styles = StyleSheet.create({
+  // The floating label takes this line height too, and a smaller one cuts the accent of "É".
+  input: {lineHeight: 22},
   outline: {borderRadius: radii.control},
   errorText: {flex: 1},
   error: {flexDirection: 'row', gap: spacing.xs, marginTop: spacing.xs, marginHorizontal: spacing.xs},

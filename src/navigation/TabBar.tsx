@@ -72,8 +72,8 @@ export const TabBar = ({state, navigation, insets}: BottomTabBarProps) => {
 };
 
 const styles = StyleSheet.create({
-  bar: {flexDirection: 'row', borderTopWidth: 1},
-  tab: {flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm},
+  bar: {flexDirection: 'row', paddingHorizontal: spacing.xs, borderTopWidth: 1},
+  tab: {flex: 1, minWidth: 0, alignItems: 'center', gap: 2, paddingVertical: spacing.sm},
   indicator: {
     width: 56,
     height: 32,
@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  label: {fontSize: 11.5},
+  label: {fontSize: 11},
 });

@@ -8,8 +8,22 @@ import {getWeekEnd} from './planDates';
 const LOCALES = {fr, en: enUS};
 
 const PATTERNS = {
-  fr: {day: 'EEEE d MMMM', dayAndMonth: 'd MMMM', rangeStart: 'd', rangeEnd: 'd MMMM', withYear: 'd MMM y'},
-  en: {day: 'EEEE, MMMM d', dayAndMonth: 'MMMM d', rangeStart: 'MMMM d', rangeEnd: 'd', withYear: 'MMM d, y'},
+  fr: {
+    day: 'EEEE d MMMM',
+    dayAndMonth: 'd MMMM',
+    rangeStart: 'd',
+    rangeEnd: 'd MMMM',
+    withYear: 'd MMM y',
+    full: 'd MMMM y',
+  },
+  en: {
+    day: 'EEEE, MMMM d',
+    dayAndMonth: 'MMMM d',
+    rangeStart: 'MMMM d',
+    rangeEnd: 'd',
+    withYear: 'MMM d, y',
+    full: 'MMMM d, y',
+  },
 };
 
 const formatDate = (date: string, pattern: string, language: Language): string => {
@@ -24,6 +38,10 @@ const isSameMonth = (first: string, second: string) => first.slice(0, 7) === sec
 /** "lundi 11 janvier" or "Monday, January 11". */
 export const formatDay = (date: string, language: Language): string =>
   formatDate(date, PATTERNS[language].day, language);
+
+/** "11 janvier 2027" or "January 11, 2027". */
+export const formatFullDate = (date: string, language: Language): string =>
+  formatDate(date, PATTERNS[language].full, language);
 
 /** "lundi" or "Monday". */
 export const formatWeekday = (date: string, language: Language): string => formatDate(date, 'EEEE', language);

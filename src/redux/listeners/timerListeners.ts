@@ -93,8 +93,8 @@ export const registerTimerListeners = (startListening: StartListening) => {
     effect: async (_action, {dispatch, extra}) => {
       if ((await extra.notifications.getPermission()) === 'undetermined') {
         await extra.notifications.requestPermission(i18n.t('timer.channelName'));
-        dispatch(baseApi.util.invalidateTags(['NotificationPermission', 'Timer']));
       }
+      dispatch(baseApi.util.invalidateTags(['NotificationPermission', 'Timer']));
     },
   });
 

@@ -7,6 +7,7 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {IconButton} from '../../components/IconButton';
 import {MAX_NOTE_LENGTH} from '../../domain/note/note';
+import {formatFullDate} from '../../domain/plan/formatDates';
 import {MAX_ENTRIES_PER_SLOT} from '../../domain/plan/planEntry';
 import {useLanguage} from '../../i18n/i18n';
 import {useAppDispatch} from '../../redux/hooks/storeHooks';
@@ -14,7 +15,6 @@ import type {RestoredBackup} from '../../redux/thunks/backupThunks';
 import {shareText} from '../../redux/thunks/deviceThunks';
 import {spacing} from '../../styles/tokens';
 import {DataSummary} from './DataSummary';
-import {formatFullDate} from './formatFullDate';
 import {StatusHeading} from './StatusHeading';
 import {useTransfer} from './useTransfer';
 

@@ -6,6 +6,7 @@ import {Button} from '../../components/Button';
 import {MessageState} from '../../components/MessageState';
 import {Screen} from '../../components/Screen';
 import type {BackupRefusal} from '../../domain/backup/backupError';
+import {formatFullDate} from '../../domain/plan/formatDates';
 import {toLocalDate} from '../../domain/plan/planDates';
 import {useLanguage} from '../../i18n/i18n';
 import type {StackScreenProps} from '../../navigation/routes';
@@ -17,7 +18,6 @@ import {
   type RestoredBackup,
 } from '../../redux/thunks/backupThunks';
 import {DataSummary} from './DataSummary';
-import {formatFullDate} from './formatFullDate';
 import {pageStyles} from './pageStyles';
 import {RefusalState} from './RefusalState';
 import {RestoreReportList} from './RestoreReportList';
