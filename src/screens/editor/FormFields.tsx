@@ -27,7 +27,6 @@ const CategoryField = () => {
   const selectedCategory = useEditorSelector(({content}) => content.form.category);
   return (
     <View>
-      {' '}
       <ChipField label={t('editor.categoryTitle')}>
         {CATEGORIES.map((category) => (
           <Chip

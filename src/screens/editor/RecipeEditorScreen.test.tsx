@@ -12,6 +12,16 @@ const editOwnRecipe = async (...overrides: Parameters<typeof openOwnRecipe>) => 
 
 const typeName = (text: string) => fireEvent.changeText(screen.getByLabelText('Name'), text);
 
+it('renders no string directly in a View, which a phone rejects', async () => {
+  await openNewRecipe();
+
+  const viewChildren = screen.UNSAFE_root.findAll(({type}) => String(type) === 'View').flatMap(
+    ({children}) => children,
+  );
+
+  expect(viewChildren.filter((child) => typeof child === 'string')).toEqual([]);
+});
+
 describe('Save', () => {
   it('shows each error until its field changes', async () => {
     await openNewRecipe();
