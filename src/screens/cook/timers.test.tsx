@@ -205,6 +205,22 @@ describe('a timer that ends', () => {
 
     expect(screen.queryByRole('heading', {name: ALERT_TITLE})).toBeNull();
   });
+
+  it('does not block the app when dismissing it and a second timer both fail', async () => {
+    const {failDatabaseWrites} = await startTimer();
+    await pressButton('Close');
+    await openRecipe('Pâte blanche');
+    await pressButton('Start cooking');
+    await pressButton('Next');
+    await pressButton('Start timer · 15 min');
+    await passMinutes(15);
+    failDatabaseWrites();
+
+    await pressButton('Got it');
+    await pressButton('Got it');
+
+    expect(screen.queryByRole('heading', {name: ALERT_TITLE})).toBeNull();
+  });
 });
 
 describe('a tap on a notification', () => {

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AlertDialog} from '../../components/AlertDialog';
 import {Button} from '../../components/Button';
@@ -7,16 +8,19 @@ import {useDeleteTimerMutation, useTimers, useUpdateTimerMutation} from '../../r
 /** Shows the first done timer over whatever screen is open, until it is dismissed or extended. */
 export const TimerAlert = ({onOpenStep}: {onOpenStep: (timer: RecipeTimer) => void}) => {
   const {t} = useTranslation();
-  const [deleteTimer, deletion] = useDeleteTimerMutation();
+  const [deleteTimer] = useDeleteTimerMutation();
   const [updateTimer] = useUpdateTimerMutation();
   // On a full disk the deletion fails, and the alert must not then block the whole app.
-  const undeletableTimerId = deletion.isError ? deletion.originalArgs : undefined;
-  const timer = useTimers().find(({id, state}) => state === 'done' && id !== undeletableTimerId);
+  const [undeletableIds, setUndeletableIds] = useState<string[]>([]);
+  const timer = useTimers().find(({id, state}) => state === 'done' && !undeletableIds.includes(id));
   if (!timer) {
     return null;
   }
 
-  const dismissTimer = () => void deleteTimer(timer.id);
+  const dismissTimer = () =>
+    void deleteTimer(timer.id)
+      .unwrap()
+      .catch(() => setUndeletableIds((ids) => [...ids, timer.id]));
   return (
     <AlertDialog
       key={timer.id}
