@@ -20,6 +20,14 @@ describe('parseIngredientLine', () => {
     ['un verre et demi de riz', 1.5, 'verre', 'riz'],
     ["trois quarts de litre d'eau", 0.75, 'l', 'eau'],
     ['une douzaine de crabes', 12, null, 'crabes'],
+    ['une douzaine et demie d’œufs', 18, null, 'œufs'],
+    ['deux cent cinquante grammes de riz', 250, 'g', 'riz'],
+    ['two hundred and fifty grams rice', 250, 'g', 'rice'],
+    ['quatre-vingts grammes de sucre', 80, 'g', 'sucre'],
+    ['soixante-dix-huit g de sucre', 78, 'g', 'sucre'],
+    ['deux mille francs de poisson', 2000, 'FCFA', 'poisson'],
+    ['Poisson : mille cinq cents francs', 1500, 'FCFA', 'Poisson'],
+    ['un mille-feuille', 1, null, 'mille-feuille'],
     ['Deux (2) oignons', 2, null, 'oignons'],
     ['2 oignons, finement hachés', 2, null, 'oignons, finement hachés'],
     ['2 tongolos de maïs', 2, 'tongolos', 'maïs'],
@@ -74,6 +82,7 @@ describe('parseIngredientLine', () => {
     ['3-4 crabes', 3, 4, null, 'crabes'],
     ['deux ou trois gousses d’ail', 2, 3, 'gousse', 'ail'],
     ['150 g à 200 g de gari', 150, 200, 'g', 'gari'],
+    ['cent à deux cents grammes de gari', 100, 200, 'g', 'gari'],
     ['1/4-1/2 tsp cayenne', 0.25, 0.5, 'tsp', 'cayenne'],
   ])('parses the range in %p', (line, quantity, quantityMax, unit, name) => {
     expect(parseIngredientLine(line)).toEqual({quantity, quantityMax, unit, name});

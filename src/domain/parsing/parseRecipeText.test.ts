@@ -58,6 +58,7 @@ describe('parseRecipeText', () => {
     ['copied message prefixes', MESSAGE.replace(/^(?=.)/gm, '[10/01/2027 12:30] Maman : ')],
     ['an exported message prefix', `10/01/2027, 12:30 - Maman: ${MESSAGE}`],
     ['mail quoting', MESSAGE.replace(/^/gm, '> ')],
+    ['a time in words', MESSAGE.replace('1 h 30', 'une heure trente')],
     ['figures on one line', MESSAGE.replace(/\n(?=Préparation :|Cuisson)/g, ' | ')],
     ['figures under their labels', MESSAGE.replaceAll(' : ', '\n')],
     ['servings in the title', MESSAGE.replace('\nPour 6 personnes', ' (6 pers.)')],

@@ -26,6 +26,16 @@ describe('proposeTimer', () => {
     ['Fry the other onion for 3 mins, add the blend and cook 20 mins', 20],
     ['Cuire 20 min à la cocotte, ou 1 h à la marmite', 20],
     ['Cook 5 more minutes', 5],
+    ['Cuire quatre-vingt-dix minutes', 90],
+    ['Cuire cent vingt minutes', 120],
+    ['Cuire dix-quinze minutes', 10],
+    ['Cuire une heure trente', 90],
+    ['Cuire une heure et cinq minutes', 65],
+    ['Cuire une heure à feu doux', 60],
+    ['Tremper une heure deux fois', 60],
+    ['Bake one hour and twenty minutes', 80],
+    ['Cuire 1h1/2', 90],
+    ['Cuire 2 h 3/4', 165],
   ])('proposes for %p a timer of %p minutes', (text, minutes) => {
     expect(proposeTimer(text)).toBe(minutes);
   });

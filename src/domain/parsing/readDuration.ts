@@ -1,5 +1,6 @@
 import {TIMER_MINUTES_RANGE} from '../recipe/recipeLimits';
 import {foldText} from './cleanText';
+import {evaluateCount, SPELLED_NUMBER} from './numberWords';
 import {NUMBER_START, readNumber, readRangeEnd, rewriteSlashRange} from './readNumber';
 
 export interface DurationToken {
@@ -11,11 +12,13 @@ const FILLER = "[ -]?(?:(?:bonnes?|petites?|more|further|additional|extra|good|f
 const HOURS = new RegExp(`^${FILLER}(?:heures?|hours?|hrs?|h)(?![a-z'])`);
 const MINUTES = new RegExp(`^${FILLER}(?:minutes?|mins?|mns?)\\b`);
 const HOUR_FRACTIONS: [RegExp, number][] = [
-  [/^ (?:et demie?|and a half|1\/2|½)/, 30],
-  [/^ (?:et quart|and a quarter)/, 15],
+  [/^ ?(?:et demie?|and a half|1\/2|½)/, 30],
+  [/^ ?(?:et quart|and a quarter|1\/4|¼)/, 15],
+  [/^ ?(?:(?:et )?trois quarts|3\/4|¾)/, 45],
 ];
-// A bare number after the hours is minutes only with two digits: "1 h 30", but not "1 h 2 fois" or "1 h 180 °C".
-const MINUTES_AFTER_HOURS = /^(?:,? ?(?:et |and )?([0-5]?\d) ?(?:minutes?|mins?|mns?|m)\b| ?([0-5]\d)(?![\d°]| °))/;
+const MINUTES_AFTER_HOURS = new RegExp(
+  `^(?:,? ?(?:et |and )?(\\d\\d?|${SPELLED_NUMBER}) ?(?:minutes?|mins?|mns?|m)\\b| ?(\\d\\d|${SPELLED_NUMBER})(?![\\d°]| °))`,
+);
 const NUMBER_STARTS = new RegExp(NUMBER_START, 'g');
 /** Intervals and clock times are not something to count down. */
 const NON_TIMER_PREFIX = /\b(?:toutes les|tous les|chaque|every|vers) $/;
@@ -29,8 +32,11 @@ const readMinutesAfterHours = (foldedText: string): DurationToken => {
       return {minutes, rest: foldedText.replace(pattern, '')};
     }
   }
-  const match = MINUTES_AFTER_HOURS.exec(foldedText);
-  return {minutes: Number(match?.[1] ?? match?.[2] ?? 0), rest: foldedText.slice(match?.[0].length)};
+  const [text = '', countBeforeUnit, bareCount] = MINUTES_AFTER_HOURS.exec(foldedText) ?? [];
+  const minutes = evaluateCount(countBeforeUnit ?? bareCount ?? '0');
+  // Without a unit, a word below ten counts something else: "une heure trente", but "une heure deux fois".
+  const isMinuteCount = minutes < 60 && (minutes >= 10 || !/[a-z]/.test(bareCount ?? ''));
+  return isMinuteCount ? {minutes, rest: foldedText.slice(text.length)} : {minutes: 0, rest: foldedText};
 };
 
 /** Reads the duration that `foldedText` starts with. A range gives its lower end. */

@@ -1,4 +1,5 @@
 import {buildAlternation} from './cleanText';
+import {buildWordValues, evaluateCount, NUMBER_WORD, SPELLED_NUMBER} from './numberWords';
 
 export interface NumberToken {
   value: number;
@@ -28,35 +29,22 @@ const FRACTION_CHARACTERS: Record<string, number> = {
   '⅞': 7 / 8,
 };
 
-const buildWordValues = (words: string, increment: number) =>
-  words.split(' ').map((word, index) => [word, (index + 1) * increment] as const);
-
-const WORD_VALUES = new Map([
-  ...buildWordValues('un deux trois quatre cinq six sept huit neuf dix onze douze treize quatorze quinze seize', 1),
-  ...buildWordValues('one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen', 1),
-  ...buildWordValues('dix vingt trente quarante cinquante soixante', 10),
-  ...buildWordValues('ten twenty thirty forty fifty sixty', 10),
-  ...Object.entries({une: 1, a: 1, an: 1, sixteen: 16, eighteen: 18, ninety: 90}),
-]);
 const GROUP_SIZES = new Map([
   ...buildWordValues('dizaine vingtaine trentaine quarantaine cinquantaine', 10),
-  ...Object.entries({douzaine: 12, dozen: 12, quinzaine: 15, cent: 100, hundred: 100}),
+  ...Object.entries({douzaine: 12, dozen: 12, quinzaine: 15}),
 ]);
 const DENOMINATORS = new Map(
   Object.entries({demi: 2, demie: 2, moitie: 2, half: 2, tiers: 3, third: 3, quart: 4, quarter: 4}),
 );
 
-const WORD = buildAlternation(...WORD_VALUES.keys());
-const TENS_WORD = buildAlternation('dix vingt trente quarante cinquante soixante twenty thirty forty fifty');
 const FRACTION_CHARACTER = `[${Object.keys(FRACTION_CHARACTERS).join('')}]`;
 
 /** Matches wherever a number may start, for callers that search a sentence. */
-export const NUMBER_START = `\\b\\d|${FRACTION_CHARACTER}|\\b(?:${WORD}|demie?|half|quarter)\\b`;
+export const NUMBER_START = `\\b\\d|${FRACTION_CHARACTER}|\\b(?:${NUMBER_WORD}|cent|mille|demie?|half|quarter)\\b`;
 
 // Folded, the "à" of a range ("1/2 à 1") reads like the article of "1/2 a lemon": only a number follows the first.
 const ARTICLE = `(?:(?: of| de)? (?:an?|une?)\\b(?! ?(?:${NUMBER_START}))| d'une?\\b)?`;
 
-const getCount = (text = '1'): number => WORD_VALUES.get(text) ?? Number(text);
 const getWholePart = (text = '0'): number => Number(text);
 
 type NumberForm = [pattern: string, evaluate: (groups: (string | undefined)[]) => number];
@@ -71,21 +59,20 @@ const NUMBER_FORMS: NumberForm[] = [
     `(?:(\\d{1,3})(?: et | and | ?& ?|[ -]?))?(${FRACTION_CHARACTER})${ARTICLE}`,
     ([whole, character = '']) => getWholePart(whole) + (FRACTION_CHARACTERS[character] ?? 0),
   ],
-  [`(\\d{1,3}|${WORD})[ -](?:et demie?|and[ -]a[ -]half)\\b`, ([count]) => getCount(count) + 0.5],
+  [`(\\d{1,3}|${NUMBER_WORD})[ -](?:et demie?|and[ -]a[ -]half)\\b`, ([count]) => evaluateCount(count) + 0.5],
   ['(?:une demie?|half an?|a half|half)[ -](?:douzaine|dozen)\\b', () => 6],
   [
-    `(?:(\\d|${WORD}) )?(${buildAlternation(...GROUP_SIZES.keys())})s?\\b`,
-    ([count, group = '']) => getCount(count) * (GROUP_SIZES.get(group) ?? 1),
+    `(?:(\\d|${NUMBER_WORD}) )?(${buildAlternation(...GROUP_SIZES.keys())})s?\\b( et demie| and a half)?`,
+    ([count, group = '', half]) => (evaluateCount(count) + (half ? 0.5 : 0)) * (GROUP_SIZES.get(group) ?? 1),
   ],
   // A quart is a fraction in French ("un quart de", "un quart d'heure") and a unit in English.
   [
-    `(?:(?:la|le|(1|${WORD}))[ -])?(demie?|moitie|half|tiers|third|quarter|quart(?=s? d[e']))s?\\b${ARTICLE}`,
-    ([count, denominator = '']) => getCount(count) / (DENOMINATORS.get(denominator) ?? 1),
+    `(?:(?:la|le|(1|${NUMBER_WORD}))[ -])?(demie?|moitie|half|tiers|third|quarter|quart(?=s? d[e']))s?\\b${ARTICLE}`,
+    ([count, denominator = '']) => evaluateCount(count) / (DENOMINATORS.get(denominator) ?? 1),
   ],
+  [`(${SPELLED_NUMBER})`, ([words]) => evaluateCount(words)],
   ['([1-9]\\d{0,2} \\d{3}(?:[.,]\\d+)?)(?!\\d)', ([digits = '']) => Number(digits.replace(' ', '').replace(',', '.'))],
   ['(\\d*[.,]\\d+|\\d+)', ([digits = '']) => Number(digits.replace(',', '.'))],
-  [`(${TENS_WORD})[ -](?:et[ -])?(?!an?\\b)(${WORD})\\b`, ([tens, ones]) => getCount(tens) + getCount(ones)],
-  [`(${WORD})\\b`, ([word]) => getCount(word)],
 ];
 const COMPILED_FORMS = NUMBER_FORMS.map(([pattern, evaluate]) => ({pattern: new RegExp(`^${pattern}`), evaluate}));
 

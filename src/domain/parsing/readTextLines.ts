@@ -59,6 +59,7 @@ export const matchHeading = (text: string): {section: Section; hasQualifier: boo
 
 /** "Recette : Amiwo" and "Recette du mafé" are titles, and "Cuisson : 20 min" is a figure. */
 const isFalseHeading = (text: string): boolean =>
+  isFigureOnly(text) ||
   /^(?:la )?recette(?! ?:?$)|^(?:preparation|cuisson) ?: ?(?:environ )?\d{1,3} ?(?:h|min|mn|a |-\d)/.test(
     foldText(text),
   );
@@ -67,9 +68,13 @@ const splitHeading = (line: TextLine): TextLine[] => {
   const colonIndex = line.text.includes(':') ? line.text.indexOf(':') : line.text.length;
   const {figures, remainder} = extractFigures(line.text.slice(0, colonIndex));
   const label = removeTrailingSymbols(remainder).replace(/ [-–]$/, '');
-  const heading = isFalseHeading(line.text) ? null : matchHeading(label + line.text.slice(colonIndex));
+  const heading = matchHeading(label + line.text.slice(colonIndex));
   // "2. Préparation" is a heading, whereas "2. Cuisson" is a step.
-  if (!heading || (line.marker === 'number' && !NUMBERED_HEADING.test(foldText(line.text)))) {
+  if (
+    !heading ||
+    isFalseHeading(line.text) ||
+    (line.marker === 'number' && !NUMBERED_HEADING.test(foldText(line.text)))
+  ) {
     return [line];
   }
   if (heading.section === 'notes') {
