@@ -8,8 +8,8 @@ import {radii, spacing} from '../styles/tokens';
 import {AppText} from './AppText';
 import type {IconName} from './Icon';
 import {IconDisc} from './IconDisc';
-import {useAnnouncement} from './LiveText';
 import {useOverlay} from './overlays';
+import {useAnnouncement} from './useAnnouncement';
 import {useIsPastDoubleTap} from './useIsPastDoubleTap';
 
 const MAX_WIDTH = 400;

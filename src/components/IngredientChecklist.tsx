@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {IngredientLine} from '../domain/recipe/ingredientLines';
@@ -9,31 +9,10 @@ import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {IngredientSheet} from './IngredientSheet';
 import {Touchable} from './Touchable';
+import type {Checklist} from './useChecklist';
 
 // Holds "2 c. à soupe" on one line; a longer amount wraps, so that the names stay aligned.
 const MAX_AMOUNT_WIDTH = 90;
-
-export interface Checklist {
-  checkedIndexes: number[];
-  toggleIndex: (ingredientIndex: number) => void;
-}
-
-/** Held by the screen, so that several lists of one recipe share their check marks. */
-export const useChecklist = (initialIndexes: number[] = []): Checklist => {
-  const [checkedIndexes, setCheckedIndexes] = useState(initialIndexes);
-  return useMemo(
-    () => ({
-      checkedIndexes,
-      toggleIndex: (ingredientIndex) =>
-        setCheckedIndexes((indexes) =>
-          indexes.includes(ingredientIndex)
-            ? indexes.filter((index) => index !== ingredientIndex)
-            : [...indexes, ingredientIndex],
-        ),
-    }),
-    [checkedIndexes],
-  );
-};
 
 interface Props {
   lines: IngredientLine[];

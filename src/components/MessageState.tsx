@@ -14,24 +14,19 @@ interface Props {
   children?: ReactNode;
 }
 
-/** An empty or error state, for use inside something that scrolls. */
-export const MessageBlock = ({icon, title, message, children}: Props) => (
-  <View style={styles.block}>
-    <IconDisc icon={icon} size={112} />
-    <LiveText role="heading" variant="headlineMedium" style={styles.title}>
-      {title}
-    </LiveText>
-    <AppText color="onSurfaceVariant" style={styles.message}>
-      {message}
-    </AppText>
-    <View style={styles.actions}>{children}</View>
-  </View>
-);
-
 /** An empty or error state that fills the screen, and scrolls when the text is large. */
-export const MessageState = (props: Props) => (
+export const MessageState = ({icon, title, message, children}: Props) => (
   <ScrollView contentContainerStyle={styles.page} keyboardShouldPersistTaps="handled">
-    <MessageBlock {...props} />
+    <View style={styles.block}>
+      <IconDisc icon={icon} size={112} />
+      <LiveText role="heading" variant="headlineMedium" style={styles.title}>
+        {title}
+      </LiveText>
+      <AppText color="onSurfaceVariant" style={styles.message}>
+        {message}
+      </AppText>
+      <View style={styles.actions}>{children}</View>
+    </View>
   </ScrollView>
 );
 

@@ -6,7 +6,7 @@ import {useLanguage} from '../i18n/i18n';
 import {MAX_BAR_FONT_SCALE} from '../styles/tokens';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
-import {useAnnouncement} from './LiveText';
+import {useAnnouncement} from './useAnnouncement';
 
 const NAMED_WEEKS = [
   {name: 'current', weekOffset: 0},

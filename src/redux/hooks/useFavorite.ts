@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {RecipeSummary} from '../../domain/recipe/recipe';
 import {addFavorite, removeFavorite, useGetFavoritesQuery} from '../endpoints/favoriteEndpoints';
-import {snackbarShown} from '../slices/snackbarSlice';
+import {showUndoSnackbar} from '../slices/snackbarSlice';
 import {useAppDispatch} from './storeHooks';
 
 /** The props of a `FavoriteButton` for `recipe`. Removing a favorite offers Undo, which keeps its date. */
@@ -20,10 +20,10 @@ export const useFavorite = (recipe: RecipeSummary) => {
     const {error} = await dispatch(removeFavorite.initiate(recipe.id));
     if (!error) {
       dispatch(
-        snackbarShown({
-          message: t('favorites.removed', {recipeName: recipe.name}),
-          action: {label: t('common.undo'), onPress: () => void dispatch(addFavorite.initiate(favorite))},
-        }),
+        showUndoSnackbar(
+          t('favorites.removed', {recipeName: recipe.name}),
+          () => void dispatch(addFavorite.initiate(favorite)),
+        ),
       );
     }
   };

@@ -2,6 +2,7 @@ import {Vibration} from 'react-native';
 import type {NotificationScheduler} from '../../device/notificationScheduler';
 import {createTaskQueue} from '../../domain/concurrency/taskQueue';
 import type {RecipeTimer} from '../../domain/timer/timer';
+import {formatTimerStep} from '../../i18n/formatTimerStep';
 import {getLanguage, i18n} from '../../i18n/i18n';
 import {baseApi} from '../endpoints/baseApi';
 import {timerApi} from '../endpoints/timerEndpoints';
@@ -13,9 +14,6 @@ const {getTimers, startTimer} = timerApi.endpoints;
 const VIBRATION_PATTERN_MS = [0, 600, 300, 600, 300, 600];
 // A timer that ended longer ago than this ended in the background, where its notification already rang.
 const MAX_ANNOUNCEMENT_DELAY_MS = 5000;
-
-const formatTimerStep = ({recipeName, stepIndex}: RecipeTimer) =>
-  i18n.t('timer.step', {recipeName, stepNumber: stepIndex + 1});
 
 const hasJustEnded = ({state, endsAt}: RecipeTimer) =>
   state === 'done' && Date.now() - Date.parse(endsAt) < MAX_ANNOUNCEMENT_DELAY_MS;

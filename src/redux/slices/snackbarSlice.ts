@@ -1,4 +1,5 @@
 import {createSlice, nanoid, type PayloadAction} from '@reduxjs/toolkit';
+import {i18n} from '../../i18n/i18n';
 
 interface SnackbarContent {
   message: string;
@@ -27,3 +28,6 @@ export const snackbarSlice = createSlice({
 });
 
 export const {snackbarShown, snackbarDismissed} = snackbarSlice.actions;
+
+export const showUndoSnackbar = (message: string, onUndo: () => void) =>
+  snackbarShown({message, action: {label: i18n.t('common.undo'), onPress: onUndo}});

@@ -9,7 +9,7 @@ import {
 } from '../../domain/plan/planEntry';
 import {i18n} from '../../i18n/i18n';
 import {planApi} from '../endpoints/planEndpoints';
-import {snackbarShown} from '../slices/snackbarSlice';
+import {showUndoSnackbar, snackbarShown} from '../slices/snackbarSlice';
 import type {AppThunk} from './createAppThunk';
 
 const {addPlanEntry, deletePlanEntry, movePlanEntry} = planApi.endpoints;
@@ -45,10 +45,7 @@ export const removeDish =
     const {error} = await dispatch(deletePlanEntry.initiate(entry.id));
     if (!error) {
       dispatch(
-        snackbarShown({
-          message: i18n.t('plan.removed', {recipeName: recipe.name}),
-          action: {label: i18n.t('common.undo'), onPress: () => void dispatch(addDish(entry))},
-        }),
+        showUndoSnackbar(i18n.t('plan.removed', {recipeName: recipe.name}), () => void dispatch(addDish(entry))),
       );
     }
   };

@@ -3,7 +3,7 @@ import type {ShoppingItem, ShoppingLine} from '../../domain/shopping/shoppingLis
 import {capitalizeText} from '../../domain/text/capitalizeText';
 import {i18n} from '../../i18n/i18n';
 import {shoppingApi} from '../endpoints/shoppingEndpoints';
-import {snackbarShown} from '../slices/snackbarSlice';
+import {showUndoSnackbar} from '../slices/snackbarSlice';
 import type {AppThunk} from './createAppThunk';
 
 const {deleteShoppingItem, saveShoppingItem, setLineChecked} = shoppingApi.endpoints;
@@ -36,10 +36,10 @@ export const removeShoppingItem =
     const {error} = await dispatch(deleteShoppingItem.initiate(item.id));
     if (!error) {
       dispatch(
-        snackbarShown({
-          message: i18n.t('shopping.itemRemoved', {name: item.name}),
-          action: {label: i18n.t('common.undo'), onPress: () => void dispatch(saveShoppingItem.initiate(item))},
-        }),
+        showUndoSnackbar(
+          i18n.t('shopping.itemRemoved', {name: item.name}),
+          () => void dispatch(saveShoppingItem.initiate(item)),
+        ),
       );
     }
   };

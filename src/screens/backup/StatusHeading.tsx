@@ -11,7 +11,7 @@ interface Props {
   message: string;
 }
 
-/** Smaller than a `MessageBlock`, so that the list below it starts on the first screenful of a small phone. */
+/** Smaller than a `MessageState`, so that the list below it starts on the first screenful of a small phone. */
 export const StatusHeading = ({icon, title, message}: Props) => (
   <View style={styles.heading}>
     <IconDisc icon={icon} size={72} />

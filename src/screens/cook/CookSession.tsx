@@ -1,10 +1,10 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useChecklist} from '../../components/IngredientChecklist';
-import {useAnnouncement} from '../../components/LiveText';
 import {NoteCard} from '../../components/NoteCard';
 import {Screen} from '../../components/Screen';
 import {TimerStrip} from '../../components/TimerStrip';
+import {useAnnouncement} from '../../components/useAnnouncement';
+import {useChecklist} from '../../components/useChecklist';
 import {findIngredientMentions} from '../../domain/cooking/ingredientMentions';
 import type {Recipe} from '../../domain/recipe/recipe';
 import {createTimerStepAction, type StackScreenProps} from '../../navigation/routes';

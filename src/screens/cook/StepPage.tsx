@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
-import type {Checklist} from '../../components/IngredientChecklist';
+import type {Checklist} from '../../components/useChecklist';
 import type {IngredientMention} from '../../domain/cooking/ingredientMentions';
 import type {IngredientLine} from '../../domain/recipe/ingredientLines';
 import type {Step} from '../../domain/recipe/recipe';

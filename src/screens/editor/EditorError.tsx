@@ -1,7 +1,7 @@
 import {useContext, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {FieldError} from '../../components/TextField';
+import {FieldError} from '../../components/FieldError';
 import type {FormError} from '../../domain/editor/parseRecipeForm';
 import type {FieldKey} from '../../domain/editor/recipeForm';
 import {useEditorSelector} from './editorContext';

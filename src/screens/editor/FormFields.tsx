@@ -5,6 +5,7 @@ import {AppText} from '../../components/AppText';
 import {Chip, ChipGroup} from '../../components/Chip';
 import {SectionHeader} from '../../components/SectionHeader';
 import {CATEGORIES, DIFFICULTIES, MOOD_TAGS} from '../../domain/recipe/recipe';
+import {toggleValue} from '../../domain/search/toggleValue';
 import {spacing} from '../../styles/tokens';
 import {useEditorSelector, useEditorStore} from './editorContext';
 import {EditorError} from './EditorError';
@@ -76,11 +77,7 @@ const MoodTagField = () => {
           role="checkbox"
           label={t(`moodTag.${tag}`)}
           isSelected={moodTags.includes(tag)}
-          onPress={() =>
-            actions.choicesChanged({
-              moodTags: moodTags.includes(tag) ? moodTags.filter((other) => other !== tag) : [...moodTags, tag],
-            })
-          }
+          onPress={() => actions.choicesChanged({moodTags: toggleValue(moodTags, tag)})}
         />
       ))}
     </ChipField>

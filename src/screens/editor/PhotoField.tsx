@@ -12,6 +12,7 @@ import {openSystemSettings} from '../../redux/thunks/deviceThunks';
 import {useAppTheme} from '../../styles/theme';
 import {radii, spacing} from '../../styles/tokens';
 import {useEditorSelector, useEditorStore} from './editorContext';
+import {selectIsPickingPhoto} from './editorStore';
 import {usePhotoPicking} from './usePhotoPicking';
 
 export const PhotoField = () => {
@@ -21,7 +22,7 @@ export const PhotoField = () => {
   const {actions} = useEditorStore();
   const photoPath = useEditorSelector(({content}) => content.photoPath);
   const category = useEditorSelector(({content}) => content.form.category);
-  const isPicking = useEditorSelector(({content}) => content.form.isPickingPhoto === true);
+  const isPicking = useEditorSelector(selectIsPickingPhoto);
   const {isPermissionDenied, choosePhoto} = usePhotoPicking();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const hasPhoto = photoPath !== null;

@@ -10,7 +10,7 @@ import {Screen} from '../../components/Screen';
 import type {StackScreenProps} from '../../navigation/routes';
 import {useEditorSelector} from './editorContext';
 import {EditorPage} from './EditorPage';
-import {selectHasDraft} from './editorStore';
+import {selectHasDraft, selectIsPickingPhoto} from './editorStore';
 import {MainFields, OptionalFields} from './FormFields';
 import {IngredientList} from './IngredientList';
 import {PhotoField} from './PhotoField';
@@ -28,12 +28,10 @@ const DraftGuard = () => {
   return <LeaveGuard isActive={isActive} secureText={writeDraft} message={t('draft.writeFailed')} />;
 };
 
-const useIsPickingPhoto = () => useEditorSelector(({content}) => content.form.isPickingPhoto === true);
-
 const DiscardAction = ({hasSavedRecipe, onDiscard}: {hasSavedRecipe: boolean; onDiscard: () => void}) => {
   const {t} = useTranslation();
   const hasDraft = useEditorSelector(selectHasDraft);
-  const isPickingPhoto = useIsPickingPhoto();
+  const isPickingPhoto = useEditorSelector(selectIsPickingPhoto);
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   return (
     <>
@@ -53,7 +51,7 @@ const DiscardAction = ({hasSavedRecipe, onDiscard}: {hasSavedRecipe: boolean; on
 
 const SaveButton = ({onPress}: {onPress: () => void}) => {
   const {t} = useTranslation();
-  const isPickingPhoto = useIsPickingPhoto();
+  const isPickingPhoto = useEditorSelector(selectIsPickingPhoto);
   return (
     <Button label={t('common.save')} icon="check" disabled={isPickingPhoto} onPress={onPress} style={styles.save} />
   );

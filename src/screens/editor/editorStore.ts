@@ -42,6 +42,8 @@ export const findRow = (state: EditorState, {listName, rowId}: RowReference): Ro
 
 export const selectHasDraft = ({content, baseContent}: EditorState): boolean => !isSameContent(content, baseContent);
 
+export const selectIsPickingPhoto = ({content}: EditorState): boolean => content.form.isPickingPhoto === true;
+
 const clearErrors = (state: EditorState, fieldKeys: FieldKey[]) => {
   state.errors = state.errors.filter(({fieldKey}) => !fieldKeys.includes(fieldKey));
 };

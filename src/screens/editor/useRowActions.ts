@@ -4,7 +4,7 @@ import {buildBlankIngredientRow, buildBlankStepRow} from '../../domain/editor/bu
 import {isBlankRow} from '../../domain/editor/compareContent';
 import type {RowListName} from '../../domain/editor/recipeForm';
 import {useAppDispatch} from '../../redux/hooks/storeHooks';
-import {snackbarShown} from '../../redux/slices/snackbarSlice';
+import {showUndoSnackbar} from '../../redux/slices/snackbarSlice';
 import {useEditorStore} from './editorContext';
 
 const BLANK_ROW_BUILDERS = {ingredients: buildBlankIngredientRow, steps: buildBlankStepRow};
@@ -26,8 +26,7 @@ export const useRowActions = (listName: RowListName) => {
     }
     actions.rowRemoved({listName, index});
     if (!isBlankRow(row)) {
-      const action = {label: t('common.undo'), onPress: () => actions.rowRestored({listName, row, index})};
-      dispatch(snackbarShown({message: t(`editor.${listName}.removed`), action}));
+      dispatch(showUndoSnackbar(t(`editor.${listName}.removed`), () => actions.rowRestored({listName, row, index})));
     }
   };
 

@@ -1,21 +1,21 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, TextInput, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppBarAction} from '../../components/AppBar';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
+import {FieldError} from '../../components/FieldError';
 import {LeaveGuard} from '../../components/LeaveGuard';
 import {Screen} from '../../components/Screen';
-import {FieldError} from '../../components/TextField';
+import {TextArea} from '../../components/TextArea';
 import {MAX_NOTE_LENGTH, type Note} from '../../domain/note/note';
 import {countCodePoints} from '../../domain/text/countCodePoints';
 import {noteApi} from '../../redux/endpoints/noteEndpoints';
 import {useGetRecipeQuery} from '../../redux/endpoints/recipeEndpoints';
 import {useAppDispatch} from '../../redux/hooks/storeHooks';
-import {snackbarShown} from '../../redux/slices/snackbarSlice';
-import {useAppTheme} from '../../styles/theme';
-import {radii, spacing} from '../../styles/tokens';
+import {showUndoSnackbar} from '../../redux/slices/snackbarSlice';
+import {spacing} from '../../styles/tokens';
 
 const {saveNote} = noteApi.endpoints;
 
@@ -26,7 +26,6 @@ interface Props {
 
 export const NoteEditor = ({recipeId, note}: Props) => {
   const {t} = useTranslation();
-  const {colors, fonts} = useAppTheme();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const {data: recipe} = useGetRecipeQuery(recipeId);
@@ -48,8 +47,7 @@ export const NoteEditor = ({recipeId, note}: Props) => {
       return;
     }
     if (note && newText.trim() === '') {
-      const action = {label: t('common.undo'), onPress: () => void dispatch(saveNote.initiate(note))};
-      dispatch(snackbarShown({message: t('note.deleted'), action}));
+      dispatch(showUndoSnackbar(t('note.deleted'), () => void dispatch(saveNote.initiate(note))));
     }
     setIsSaved(true);
   };
@@ -80,24 +78,13 @@ export const NoteEditor = ({recipeId, note}: Props) => {
             {t('note.counter', {length, maxLength: MAX_NOTE_LENGTH})}
           </AppText>
         </View>
-        <TextInput
+        <TextArea
           aria-label={t('note.title')}
           value={text}
           onChangeText={setText}
           placeholder={t('note.placeholder')}
-          placeholderTextColor={colors.onSurfaceVariant}
-          cursorColor={colors.primary}
-          multiline
           autoFocus
-          style={[
-            styles.input,
-            fonts.bodyLarge,
-            {
-              color: colors.onSurface,
-              backgroundColor: colors.surface,
-              borderColor: excessLength > 0 ? colors.error : colors.outline,
-            },
-          ]}
+          hasError={excessLength > 0}
         />
         {excessLength > 0 && <FieldError message={t('note.tooLong', {count: excessLength})} />}
       </View>
@@ -110,6 +97,5 @@ const styles = StyleSheet.create({
   page: {flex: 1, gap: spacing.sm, padding: spacing.lg},
   header: {flexDirection: 'row', alignItems: 'baseline', gap: spacing.md},
   recipeName: {flex: 1},
-  input: {flex: 1, padding: spacing.lg, borderWidth: 1, borderRadius: radii.control, textAlignVertical: 'top'},
   saveButton: {flex: 1},
 });

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {AlertDialog} from '../../components/AlertDialog';
 import {Button} from '../../components/Button';
 import type {RecipeTimer} from '../../domain/timer/timer';
+import {formatTimerStep} from '../../i18n/formatTimerStep';
 import {useDeleteTimerMutation, useTimers, useUpdateTimerMutation} from '../../redux/endpoints/timerEndpoints';
 
 /** Shows the first done timer over whatever screen is open, until it is dismissed or extended. */
@@ -26,7 +27,7 @@ export const TimerAlert = ({onOpenStep}: {onOpenStep: (timer: RecipeTimer) => vo
       key={timer.id}
       icon="bell-ring-outline"
       title={t('timer.doneTitle')}
-      message={t('timer.step', {recipeName: timer.recipeName, stepNumber: timer.stepIndex + 1})}
+      message={formatTimerStep(timer)}
       onDismiss={dismissTimer}>
       <Button label={t('timer.dismiss')} onPress={dismissTimer} />
       <Button

@@ -1,24 +1,23 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, TextInput, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
+import {FieldError} from '../../components/FieldError';
 import {LeaveGuard} from '../../components/LeaveGuard';
 import {Screen} from '../../components/Screen';
-import {FieldError} from '../../components/TextField';
+import {TextArea} from '../../components/TextArea';
 import {parseRecipeText} from '../../domain/parsing/parseRecipeText';
 import {MAX_PASTED_TEXT_LENGTH} from '../../domain/recipe/recipeLimits';
 import {countCodePoints} from '../../domain/text/countCodePoints';
 import type {StackScreenProps} from '../../navigation/routes';
 import {useAppDispatch} from '../../redux/hooks/storeHooks';
 import {importDraft} from '../../redux/thunks/ownRecipeThunks';
-import {useAppTheme} from '../../styles/theme';
-import {radii, spacing} from '../../styles/tokens';
+import {spacing} from '../../styles/tokens';
 
 export const PasteRecipeScreen = ({navigation}: StackScreenProps<'PasteRecipe'>) => {
   const {t} = useTranslation();
-  const {colors, fonts} = useAppTheme();
   const dispatch = useAppDispatch();
   const isKeyboardVisible = useKeyboardState(({isVisible}) => isVisible);
   const [text, setText] = useState('');
@@ -55,24 +54,13 @@ export const PasteRecipeScreen = ({navigation}: StackScreenProps<'PasteRecipe'>)
       <View style={styles.page}>
         {/* On a small phone the hint and the keyboard together would leave no room for the field. */}
         {!isKeyboardVisible && <AppText color="onSurfaceVariant">{t('paste.hint')}</AppText>}
-        <TextInput
+        <TextArea
           aria-label={t('paste.label')}
           value={text}
           onChangeText={setText}
           placeholder={t('paste.placeholder')}
-          placeholderTextColor={colors.onSurfaceVariant}
-          cursorColor={colors.primary}
-          multiline
           autoCorrect={false}
-          style={[
-            styles.input,
-            fonts.bodyLarge,
-            {
-              color: colors.onSurface,
-              backgroundColor: colors.surface,
-              borderColor: isTooLong ? colors.error : colors.outline,
-            },
-          ]}
+          hasError={isTooLong}
         />
         {isTooLong && <FieldError message={t('paste.tooLong', {max: MAX_PASTED_TEXT_LENGTH})} />}
       </View>
@@ -87,6 +75,5 @@ export const PasteRecipeScreen = ({navigation}: StackScreenProps<'PasteRecipe'>)
 
 const styles = StyleSheet.create({
   page: {flex: 1, gap: spacing.md, padding: spacing.lg},
-  input: {flex: 1, padding: spacing.lg, borderWidth: 1, borderRadius: radii.control, textAlignVertical: 'top'},
   convertButton: {flex: 1},
 });

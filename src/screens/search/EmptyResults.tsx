@@ -20,7 +20,7 @@ interface Props {
   onSearchChange: UpdateSearch;
 }
 
-/** More compact than `MessageBlock`, whose title and buttons the open keyboard would cover. */
+/** More compact than `MessageState`, whose title and buttons the open keyboard would cover. */
 export const EmptyResults = ({search, onSearchChange}: Props) => {
   const {t} = useTranslation();
   const {currentData: suggestions} = useGetSearchSuggestionsQuery(search.query.trim() === '' ? skipToken : search);

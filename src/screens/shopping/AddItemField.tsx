@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
+import {FieldError} from '../../components/FieldError';
 import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
-import {FieldError} from '../../components/TextField';
 import {cleanLine} from '../../domain/parsing/cleanText';
 import {MAX_ITEM_NAME_LENGTH} from '../../domain/shopping/shoppingList';
 import {countCodePoints} from '../../domain/text/countCodePoints';

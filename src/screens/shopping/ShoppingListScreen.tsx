@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppBarAction} from '../../components/AppBar';
@@ -10,12 +10,8 @@ import {QueryPlaceholder} from '../../components/QueryPlaceholder';
 import {Screen} from '../../components/Screen';
 import {formatWeekRange} from '../../domain/plan/formatDates';
 import {formatShoppingText} from '../../domain/sharing/formatShoppingText';
-import {mergeIngredients} from '../../domain/shopping/mergeIngredients';
-import {buildShoppingSections} from '../../domain/shopping/shoppingList';
 import {useLanguage} from '../../i18n/i18n';
 import type {StackScreenProps} from '../../navigation/routes';
-import {recipeApi} from '../../redux/endpoints/recipeEndpoints';
-import {useGetShoppingRecordsQuery} from '../../redux/endpoints/shoppingEndpoints';
 import {useAppDispatch} from '../../redux/hooks/storeHooks';
 import {useToday} from '../../redux/hooks/useToday';
 import {shareText} from '../../redux/thunks/deviceThunks';
@@ -23,26 +19,7 @@ import {addShoppingItem} from '../../redux/thunks/shoppingThunks';
 import {spacing} from '../../styles/tokens';
 import {AddItemField} from './AddItemField';
 import {ShoppingLines} from './ShoppingLines';
-
-/** `sections` waits for the glossary too, or every line would first appear in the wrong aisle. */
-const useShoppingSections = (weekStart: string) => {
-  const language = useLanguage();
-  const recordsQuery = useGetShoppingRecordsQuery(weekStart);
-  const glossaryQuery = recipeApi.useGetGlossaryQuery();
-  const records = recordsQuery.currentData;
-  const glossary = glossaryQuery.data;
-  // The query keeps `ingredients` identical while they are equal, so checking a line does not merge them again.
-  const ingredients = records?.ingredients;
-  const mergedLines = useMemo(
-    () => ingredients && glossary && mergeIngredients(ingredients, glossary),
-    [ingredients, glossary],
-  );
-  const sections = useMemo(
-    () => mergedLines && records && buildShoppingSections(mergedLines, records, language),
-    [mergedLines, records, language],
-  );
-  return {sections, query: recordsQuery.isError ? recordsQuery : glossaryQuery};
-};
+import {useShoppingSections} from './useShoppingSections';
 
 export const ShoppingListScreen = ({route, navigation}: StackScreenProps<'ShoppingList'>) => {
   const {t} = useTranslation();
