@@ -6,14 +6,14 @@ import {Button} from './Button';
 
 interface Props {
   isActive: boolean;
-  /** Called when the screen is about to leave. Returns whether its text is safe, in which case nothing is asked. */
-  secureText?: () => boolean | Promise<boolean>;
+  /** Called when the screen is about to leave. Returns whether its text is saved, in which case nothing is asked. */
+  ensureTextSaved?: () => boolean | Promise<boolean>;
   /** Says what leaving would lose. */
   message: string;
 }
 
 /** Asks before Back, a swipe or a link removes a screen that holds unsaved text. */
-export const LeaveGuard = ({isActive, secureText, message}: Props) => {
+export const LeaveGuard = ({isActive, ensureTextSaved, message}: Props) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -21,9 +21,9 @@ export const LeaveGuard = ({isActive, secureText, message}: Props) => {
 
   const checkAction = async (action: NavigationAction) => {
     setIsChecking(true);
-    const isSafe = await secureText?.();
+    const isSaved = await ensureTextSaved?.();
     setIsChecking(false);
-    if (isSafe) {
+    if (isSaved) {
       navigation.dispatch(action);
     } else {
       setBlockedAction(action);

@@ -1,7 +1,7 @@
 import {FlatList, StyleSheet, View} from 'react-native';
 import type {RecipeSummary} from '../domain/recipe/recipe';
 import {spacing} from '../styles/tokens';
-import {RecipeTile} from './RecipeTile';
+import {PictureTile} from './PictureTile';
 
 interface Props {
   recipes: RecipeSummary[];
@@ -16,7 +16,7 @@ export const RecipeCarousel = ({recipes, onRecipePress}: Props) => (
     keyExtractor={({id}) => id}
     renderItem={({item}) => (
       <View style={styles.tile}>
-        <RecipeTile recipe={item} onPress={onRecipePress} pictureAspectRatio={1.2} />
+        <PictureTile recipe={item} onPress={onRecipePress} pictureAspectRatio={1.2} />
       </View>
     )}
     initialNumToRender={3}

@@ -13,7 +13,7 @@ import {CookScreen} from '../screens/cook/CookScreen';
 import {RecipeEditorScreen} from '../screens/editor/RecipeEditorScreen';
 import {NoteScreen} from '../screens/note/NoteScreen';
 import {OnlineSearchScreen} from '../screens/onlineSearch/OnlineSearchScreen';
-import {GlobalSnackbar} from '../screens/overlays/GlobalSnackbar';
+import {SnackbarHost} from '../screens/overlays/SnackbarHost';
 import {TimerAlert} from '../screens/overlays/TimerAlert';
 import {PasteRecipeScreen} from '../screens/paste/PasteRecipeScreen';
 import {WeekProposalScreen} from '../screens/planner/WeekProposalScreen';
@@ -89,7 +89,7 @@ export const RootNavigator = ({initialRoutes}: {initialRoutes: StackRoute[]}) =>
         </Stack.Navigator>
       </UnderOverlays>
       <TimerAlert onOpenStep={openTimerStep} />
-      <GlobalSnackbar />
+      <SnackbarHost />
     </NavigationContainer>
   );
 };

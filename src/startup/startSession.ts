@@ -23,7 +23,7 @@ export interface Session {
   close: () => Promise<void>;
 }
 
-const restoreSettings = async () => {
+const loadSettings = async () => {
   const settings = await readSettings();
   await applyLanguagePreference(settings.language);
   return settings;
@@ -41,7 +41,7 @@ const listInitialRoutes = async (database: Database, isFirstLaunch: boolean): Pr
 /** Everything that must be ready before the first screen. Rejects when the database cannot be opened. */
 export const startSession = async (services: Services): Promise<Session> => {
   const databasePromise = services.openSqlConnection().then(openDatabase);
-  const settingsPromise = restoreSettings();
+  const settingsPromise = loadSettings();
   // The error screen needs the fonts and the language too, and a font that fails leaves the system's in its place.
   await Promise.allSettled([databasePromise, settingsPromise, loadAsync({...FONT_ASSETS, ...ICON_FONT_ASSETS})]);
   const database = await databasePromise;

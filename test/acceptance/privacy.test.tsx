@@ -1,10 +1,10 @@
-import {allowFetchTo, networkCalls} from '../networkRecorder';
 import {screen} from '@testing-library/react-native';
 import {createHash} from 'node:crypto';
 import {buildSampleFiles} from '../../dev/catalogHost/sampleCatalog';
 import {createWikibooksSource} from '../../src/api/wikibooks/wikibooksSource';
 import {advanceTime, enterText, openRecipe, openTab, pressButton, pressElement, setAppState} from '../appActions';
 import {fillRequiredFields} from '../editorActions';
+import {allowFetchTo, networkCalls} from '../networkRecorder';
 import {renderApp, type RenderedApp} from '../renderApp';
 import {enterQuery} from '../searchActions';
 import {startTestHost, waitForNetwork} from '../testHost';
@@ -27,7 +27,7 @@ const startRecipeSource = async () => {
   return {searchUrl, ...createWikibooksSource({appVersion: '1.0.0', getApiUrl: () => searchUrl})};
 };
 
-const searchAndCook = async () => {
+const runCookingFlow = async () => {
   await openTab('Search');
   await enterQuery('gboma');
   await openRecipe('Gboma dessi');
@@ -37,7 +37,7 @@ const searchAndCook = async () => {
   await pressButton('Start timer · 10 min');
 };
 
-const favoriteNoteAndPlan = async () => {
+const runPlanningFlow = async () => {
   await openRecipe('Gboma dessi');
   await pressElement('switch', 'Favorite: Gboma dessi');
   await pressButton('Add note');
@@ -73,7 +73,7 @@ const importOnlineRecipe = async (searchText: string) => {
   await pressButton('Save');
 };
 
-const backUpAndRestore = async ({sharing}: RenderedApp) => {
+const runBackupFlow = async ({sharing}: RenderedApp) => {
   await pressButton('Back up');
   await pressButton('Create backup');
   await pressButton('Send the file');
@@ -87,14 +87,14 @@ const backUpAndRestore = async ({sharing}: RenderedApp) => {
 
 const runEveryFeature = async (app: RenderedApp, searchText: string) => {
   await waitForNetwork(() => screen.queryByText('What shall we cook?'));
-  await searchAndCook();
+  await runCookingFlow();
   await app.restartApp();
-  await favoriteNoteAndPlan();
+  await runPlanningFlow();
   await writeRecipe();
   await importOnlineRecipe(searchText);
   await app.restartApp();
   await pressButton('Settings');
-  await backUpAndRestore(app);
+  await runBackupFlow(app);
   await pressButton('Check for catalog update');
   await waitForNetwork(() => screen.queryByText('The catalog is up to date.'));
   await pressButton('Delete all my data');

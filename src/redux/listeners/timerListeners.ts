@@ -20,7 +20,7 @@ const hasJustEnded = ({state, endsAt}: RecipeTimer) =>
 
 /**
  * Leaves one notification for each running timer. A done timer keeps its own while it is about to play its sound,
- * and in the background, where it is the only sign that the user has.
+ * and in the background, where nothing else tells the user.
  */
 const reconcileNotifications = async (
   notifications: NotificationScheduler,

@@ -65,7 +65,7 @@ beforeEach(async () => {
 
 afterEach(() => fixture.dispose());
 
-const deleteAll = async () => {
+const deleteAllData = async () => {
   await fixture.store.dispatch(deleteAllPersonalData()).unwrap();
   await jest.advanceTimersByTimeAsync(100);
 };
@@ -84,13 +84,13 @@ it('counts what it will delete, without the catalog', async () => {
 it('leaves no personal text in the bytes of the database file or its log', async () => {
   expect(fixture.findPersonalText().size).toBe(6);
 
-  await deleteAll();
+  await deleteAllData();
 
   expect([...fixture.findPersonalText()]).toEqual([]);
 });
 
 it('keeps only the current catalog and its picture, and clears the cache', async () => {
-  await deleteAll();
+  await deleteAllData();
 
   expect(await fixture.database.getAll('SELECT id FROM recipes')).toEqual([{id: 'gboma-dessi'}]);
   expect(fixture.files.paths).toEqual(['catalog/current.webp']);
@@ -98,7 +98,7 @@ it('keeps only the current catalog and its picture, and clears the cache', async
 });
 
 it('resets the settings, in storage too', async () => {
-  await deleteAll();
+  await deleteAllData();
 
   expect([fixture.store.getState().settings, await readSettings()]).toEqual([DEFAULT_SETTINGS, DEFAULT_SETTINGS]);
 });
@@ -111,7 +111,7 @@ it('cancels scheduled notifications', async () => {
   await jest.advanceTimersByTimeAsync(100);
   expect(await notifications.listIds()).toHaveLength(1);
 
-  await deleteAll();
+  await deleteAllData();
 
   expect(await notifications.listIds()).toEqual([]);
 });

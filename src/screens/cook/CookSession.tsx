@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {NoteCard} from '../../components/NoteCard';
+import {NotePanel} from '../../components/NotePanel';
 import {Screen} from '../../components/Screen';
 import {TimerStrip} from '../../components/TimerStrip';
 import {useAnnouncement} from '../../components/useAnnouncement';
@@ -17,8 +17,8 @@ import {DonePage} from './DonePage';
 import {Pager} from './Pager';
 import {StepPage} from './StepPage';
 import {StepProgress} from './StepProgress';
-import {useReadAloud} from './useReadAloud';
-import {useScreenAwake} from './useScreenAwake';
+import {useScreenWakeLock} from './useScreenWakeLock';
+import {useStepSpeech} from './useStepSpeech';
 
 interface Props {
   recipe: Recipe;
@@ -49,8 +49,8 @@ export const CookSession = ({recipe, servings, pageIndex, checkedIndexes, naviga
     ? t('cook.doneTitle')
     : t('cook.stepTitle', {stepNumber: pageIndex + 1, stepCount: steps.length});
   useAnnouncement(title, {announcesOnMount: false});
-  useScreenAwake();
-  useReadAloud(steps[pageIndex]);
+  useScreenWakeLock();
+  useStepSpeech(steps[pageIndex]);
 
   const showPage = (stepIndex: number) => navigation.setParams({stepIndex});
   const openNoteEditor = () => navigation.navigate('Note', {recipeId: recipe.id});
@@ -62,7 +62,7 @@ export const CookSession = ({recipe, servings, pageIndex, checkedIndexes, naviga
     }
     return (
       <>
-        {note && stepIndex === 0 && <NoteCard text={note.text} onEdit={openNoteEditor} />}
+        {note && stepIndex === 0 && <NotePanel text={note.text} onEdit={openNoteEditor} />}
         <StepPage
           recipeId={recipe.id}
           servings={servings}

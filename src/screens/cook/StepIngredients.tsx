@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
-import {IngredientChecklist} from '../../components/IngredientChecklist';
+import {CheckableIngredients} from '../../components/CheckableIngredients';
 import {Sheet} from '../../components/Sheet';
 import type {Checklist} from '../../components/useChecklist';
 import type {IngredientMention} from '../../domain/cooking/ingredientMentions';
@@ -40,7 +40,7 @@ export const StepIngredients = ({lines, mentionsByStep, stepIndex, servings, che
           <AppText role="heading" variant="titleSmall">
             {t('cook.stepIngredients', {servings: servingsText})}
           </AppText>
-          <IngredientChecklist lines={stepLines} checklist={checklist} />
+          <CheckableIngredients lines={stepLines} checklist={checklist} />
         </>
       )}
       <Button
@@ -54,7 +54,7 @@ export const StepIngredients = ({lines, mentionsByStep, stepIndex, servings, che
         title={t('cook.allIngredientsTitle', {servings: servingsText})}
         isVisible={isFullListVisible}
         onClose={() => setIsFullListVisible(false)}>
-        <IngredientChecklist lines={lines} checklist={checklist} />
+        <CheckableIngredients lines={lines} checklist={checklist} />
       </Sheet>
     </View>
   );

@@ -29,12 +29,12 @@ const startTimerWithoutPermission = () => {
   return startTimer({services: {notifications}});
 };
 
-const passMinutes = async (minutes: number) => {
+const advanceMinutes = async (minutes: number) => {
   await advanceTime(minutes * MINUTE_MS);
   await settleApp();
 };
 
-const skipMinutes = (minutes: number) => jest.setSystemTime(Date.now() + minutes * MINUTE_MS);
+const shiftClockByMinutes = (minutes: number) => jest.setSystemTime(Date.now() + minutes * MINUTE_MS);
 
 describe('a timer', () => {
   it('asks for no permission before it starts', async () => {
@@ -64,9 +64,9 @@ describe('a timer', () => {
 
   it('resumes where it was paused', async () => {
     await startTimer();
-    await passMinutes(4);
+    await advanceMinutes(4);
     await pressButton('Pause');
-    await passMinutes(30);
+    await advanceMinutes(30);
 
     await pressButton('Resume');
 
@@ -95,7 +95,7 @@ describe('a timer', () => {
 
   it('survives a restart, and opens its step from the tabs', async () => {
     const {restartApp} = await startTimer();
-    await restartApp(() => skipMinutes(3));
+    await restartApp(() => shiftClockByMinutes(3));
 
     await pressButton(RUNNING_TIMER);
 
@@ -154,7 +154,7 @@ describe('a timer that ends', () => {
     const {speech} = await startTimerWithoutPermission();
     await pressButton('Close');
 
-    await passMinutes(10);
+    await advanceMinutes(10);
 
     expect(screen.getByRole('heading', {name: ALERT_TITLE})).toBeOnTheScreen();
     expect(vibrate).toHaveBeenCalledTimes(1);
@@ -164,7 +164,7 @@ describe('a timer that ends', () => {
   it('while the app is closed shows as done, silently', async () => {
     const {restartApp, speech} = await startTimer();
 
-    await restartApp(() => skipMinutes(60));
+    await restartApp(() => shiftClockByMinutes(60));
 
     expect(screen.getByRole('heading', {name: ALERT_TITLE})).toBeOnTheScreen();
     expect(speech.spokenTexts).toEqual([]);
@@ -174,7 +174,7 @@ describe('a timer that ends', () => {
     const {notifications} = await startTimer();
     await setAppState('background');
 
-    await passMinutes(10);
+    await advanceMinutes(10);
 
     expect(await notifications.listIds()).toHaveLength(1);
   });
@@ -182,14 +182,14 @@ describe('a timer that ends', () => {
   it('in the foreground keeps its notification, which plays the sound', async () => {
     const {notifications} = await startTimer();
 
-    await passMinutes(10);
+    await advanceMinutes(10);
 
     expect(await notifications.listIds()).toHaveLength(1);
   });
 
   it('can be started again once dismissed', async () => {
     await startTimer();
-    await passMinutes(10);
+    await advanceMinutes(10);
 
     await pressButton('Got it');
 
@@ -198,7 +198,7 @@ describe('a timer that ends', () => {
 
   it('does not block the app when dismissing it fails', async () => {
     const {failDatabaseWrites} = await startTimer();
-    await passMinutes(10);
+    await advanceMinutes(10);
     failDatabaseWrites();
 
     await pressButton('Got it');
@@ -213,7 +213,7 @@ describe('a timer that ends', () => {
     await pressButton('Start cooking');
     await pressButton('Next');
     await pressButton('Start timer · 15 min');
-    await passMinutes(15);
+    await advanceMinutes(15);
     failDatabaseWrites();
 
     await pressButton('Got it');

@@ -11,7 +11,7 @@ import {useEditorSelector, useEditorStore} from './editorContext';
 import {EditorError} from './EditorError';
 import {FormInput} from './EditorInput';
 
-const FIGURE_FLEX = {basis: 112, grow: 1};
+const NUMBER_FIELD_FLEX = {basis: 112, grow: 1};
 
 const ChipField = ({label, children}: {label: string; children: ReactNode}) => (
   <View>
@@ -93,10 +93,10 @@ export const MainFields = () => (
     <CategoryField />
     <DifficultyField />
     <View>
-      <View style={styles.figures}>
-        <FormInput fieldName="prepMin" isMinutes flex={FIGURE_FLEX} />
-        <FormInput fieldName="cookMin" isMinutes flex={FIGURE_FLEX} />
-        <FormInput fieldName="servings" inputMode="numeric" flex={FIGURE_FLEX} />
+      <View style={styles.numberFields}>
+        <FormInput fieldName="prepMin" isMinutes flex={NUMBER_FIELD_FLEX} />
+        <FormInput fieldName="cookMin" isMinutes flex={NUMBER_FIELD_FLEX} />
+        <FormInput fieldName="servings" inputMode="numeric" flex={NUMBER_FIELD_FLEX} />
       </View>
       <EditorError fieldKey="prepMin" />
       <EditorError fieldKey="cookMin" />
@@ -119,5 +119,5 @@ export const OptionalFields = () => {
 
 const styles = StyleSheet.create({
   fields: {gap: spacing.sm},
-  figures: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  numberFields: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
 });

@@ -12,9 +12,9 @@ import {useEditorSelector} from './editorContext';
 import {EditorPage} from './EditorPage';
 import {selectHasDraft, selectIsPickingPhoto} from './editorStore';
 import {MainFields, OptionalFields} from './FormFields';
-import {IngredientList} from './IngredientList';
+import {IngredientRowSection} from './IngredientRowSection';
 import {PhotoField} from './PhotoField';
-import {StepList} from './StepList';
+import {StepRowSection} from './StepRowSection';
 import {useDraftAutosave, useWriteDraft} from './useDraftAutosave';
 import {useEditorExits} from './useEditorExits';
 
@@ -25,7 +25,7 @@ const DraftGuard = () => {
   const isActive = useEditorSelector(({content, storedContent}) => content !== storedContent);
   const writeDraft = useWriteDraft();
   useDraftAutosave();
-  return <LeaveGuard isActive={isActive} secureText={writeDraft} message={t('draft.writeFailed')} />;
+  return <LeaveGuard isActive={isActive} ensureTextSaved={writeDraft} message={t('draft.writeFailed')} />;
 };
 
 const DiscardAction = ({hasSavedRecipe, onDiscard}: {hasSavedRecipe: boolean; onDiscard: () => void}) => {
@@ -78,8 +78,8 @@ export const RecipeEditor = ({hasSavedRecipe, isResumed, navigation}: Props) => 
         {hasSavedRecipe && isResumed && <Banner icon="history" message={t('draft.restored')} />}
         <PhotoField />
         <MainFields />
-        <IngredientList />
-        <StepList />
+        <IngredientRowSection />
+        <StepRowSection />
         <OptionalFields />
       </EditorPage>
       <DraftGuard />

@@ -12,7 +12,7 @@ import {useWriteDraft} from './useDraftAutosave';
 
 const {saveOwnRecipe, discardDraft} = ownRecipeApi.endpoints;
 
-/** The ways out of the editor: Save, Discard, and Back, which keeps the draft. */
+/** The exits of the editor: Save, Discard, and Back, which keeps the draft. */
 export const useEditorExits = (navigation: StackScreenProps<'RecipeEditor'>['navigation'], hasSavedRecipe: boolean) => {
   const dispatch = useAppDispatch();
   const store = useEditorStore();

@@ -3,8 +3,8 @@ import {FlatList, StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {FavoriteButton} from '../../components/FavoriteButton';
 import {MessageState} from '../../components/MessageState';
+import {PictureTile} from '../../components/PictureTile';
 import {QueryPlaceholder} from '../../components/QueryPlaceholder';
-import {RecipeTile} from '../../components/RecipeTile';
 import {Screen} from '../../components/Screen';
 import type {RecipeSummary} from '../../domain/recipe/recipe';
 import type {TabScreenProps} from '../../navigation/routes';
@@ -15,7 +15,7 @@ import {spacing} from '../../styles/tokens';
 const FavoriteTile = ({recipe, onPress}: {recipe: RecipeSummary; onPress: (recipeId: string) => void}) => (
   <View style={styles.cell}>
     <View>
-      <RecipeTile recipe={recipe} onPress={onPress} pictureAspectRatio={1.05} />
+      <PictureTile recipe={recipe} onPress={onPress} pictureAspectRatio={1.05} />
       <FavoriteButton {...useFavorite(recipe)} />
     </View>
   </View>

@@ -10,7 +10,7 @@ import {useAppDispatch, useAppSelector} from '../../redux/hooks/storeHooks';
 import {downloadCatalog, downloadMissingImages} from '../../redux/thunks/catalogThunks';
 import {spacing} from '../../styles/tokens';
 
-/** Says what is missing of the catalog, and renders nothing once it is whole. */
+/** Says what is missing of the catalog, and renders nothing once it is complete. */
 export const CatalogStatus = () => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();

@@ -3,16 +3,16 @@ import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {AppBarAction} from '../../components/AppBar';
-import {usePaintedValue} from '../../components/usePaintedValue';
 import {QueryPlaceholder} from '../../components/QueryPlaceholder';
 import {Screen} from '../../components/Screen';
+import {usePaintedValue} from '../../components/usePaintedValue';
 import {HOME_CATEGORIES} from '../../domain/recipe/recipe';
 import type {TabScreenProps} from '../../navigation/routes';
 import {useGetMainCoursesQuery} from '../../redux/endpoints/recipeEndpoints';
 import {spacing} from '../../styles/tokens';
 import {CatalogStatus} from './CatalogStatus';
 import {CategoryRow} from './CategoryRow';
-import {SuggestionSection} from './SuggestionSection';
+import {MomentSuggestion} from './MomentSuggestion';
 import {TodayMeals} from './TodayMeals';
 
 export const HomeScreen = ({navigation}: TabScreenProps<'Home'>) => {
@@ -38,7 +38,7 @@ export const HomeScreen = ({navigation}: TabScreenProps<'Home'>) => {
       {mainCourses ? (
         <ScrollView ref={scrollRef} contentContainerStyle={styles.page}>
           <CatalogStatus />
-          {mainCourses.length > 0 && <SuggestionSection mainCourses={mainCourses} onRecipePress={openRecipe} />}
+          {mainCourses.length > 0 && <MomentSuggestion mainCourses={mainCourses} onRecipePress={openRecipe} />}
           <TodayMeals navigation={navigation} />
           {HOME_CATEGORIES.slice(0, areAllRowsShown ? undefined : 1).map((category) => (
             <CategoryRow

@@ -17,13 +17,13 @@ import {radii, spacing} from '../../styles/tokens';
 // At the default text size. Below it, Lunch and Dinner stack.
 const MIN_MEAL_WIDTH = 156;
 
-interface MealProps {
+interface MealCardProps {
   /** Those of one slot. */
   dishes: PlannedDish[];
   onDishPress: (dish: PlannedDish) => void;
 }
 
-const MealCard = ({dishes, onDishPress}: MealProps) => {
+const MealCard = ({dishes, onDishPress}: MealCardProps) => {
   const {t} = useTranslation();
   const {fontScale} = useWindowDimensions();
   return (
@@ -51,14 +51,14 @@ const MealCard = ({dishes, onDishPress}: MealProps) => {
   );
 };
 
-const PlanInvitation = ({onPress}: {onPress: () => void}) => {
+const EmptyPlanCard = ({onPress}: {onPress: () => void}) => {
   const {t} = useTranslation();
   return (
     <Card>
       <Touchable
         aria-label={`${t('plan.todayEmpty')} ${t('plan.planMeals')}`}
         onPress={onPress}
-        style={styles.invitation}>
+        style={styles.emptyPlan}>
         <Icon name="calendar-plus" color="primary" />
         <View style={styles.caption}>
           <AppText variant="bodySmall" color="onSurfaceVariant">
@@ -86,7 +86,7 @@ export const TodayMeals = ({navigation}: Pick<TabScreenProps<'Home'>, 'navigatio
       ({slotDishes}) => slotDishes.length > 0,
     );
     if (meals.length === 0) {
-      return <PlanInvitation onPress={openWeek} />;
+      return <EmptyPlanCard onPress={openWeek} />;
     }
     return (
       <View style={styles.meals}>
@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
   picture: {width: 48, height: 48, borderRadius: radii.control},
   caption: {flex: 1},
   slotName: {textTransform: 'uppercase'},
-  invitation: {
+  emptyPlan: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

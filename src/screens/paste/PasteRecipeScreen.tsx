@@ -66,7 +66,7 @@ export const PasteRecipeScreen = ({navigation}: StackScreenProps<'PasteRecipe'>)
       </View>
       <LeaveGuard
         isActive={hasText}
-        secureText={() => conversionStatus.current === 'done'}
+        ensureTextSaved={() => conversionStatus.current === 'done'}
         message={t('paste.leaveMessage')}
       />
     </Screen>

@@ -8,19 +8,19 @@ import type {Recipe} from '../../domain/recipe/recipe';
 import {useAppTheme} from '../../styles/theme';
 import {radii, spacing} from '../../styles/tokens';
 
-const Figure = ({label, children}: {label: string; children: ReactNode}) => (
-  <View accessible style={styles.figure}>
-    <View style={styles.figureValue}>{children}</View>
+const Statistic = ({label, children}: {label: string; children: ReactNode}) => (
+  <View accessible style={styles.statistic}>
+    <View style={styles.statisticValue}>{children}</View>
     <AppText variant="bodySmall" color="onSurfaceVariant">
       {label}
     </AppText>
   </View>
 );
 
-const DurationFigure = ({label, minutes}: {label: string; minutes: number}) => (
-  <Figure label={label}>
+const DurationStatistic = ({label, minutes}: {label: string; minutes: number}) => (
+  <Statistic label={label}>
     <AppText variant="titleSmall">{minutes > 0 ? formatDuration(minutes) : '–'}</AppText>
-  </Figure>
+  </Statistic>
 );
 
 /** Origin, name, description, times and difficulty. */
@@ -37,13 +37,13 @@ export const RecipeIntroduction = ({recipe}: {recipe: Recipe}) => {
         {recipe.name}
       </AppText>
       {recipe.description !== null && <AppText color="onSurfaceVariant">{recipe.description}</AppText>}
-      <View style={[styles.figures, {backgroundColor: colors.surfaceVariant}]}>
-        <DurationFigure label={t('recipe.prepTime')} minutes={recipe.prepMin} />
-        <DurationFigure label={t('recipe.cookTime')} minutes={recipe.cookMin} />
-        <DurationFigure label={t('recipe.totalTime')} minutes={recipe.totalMin} />
-        <Figure label={t(`difficulty.${recipe.difficulty}`)}>
+      <View style={[styles.statistics, {backgroundColor: colors.surfaceVariant}]}>
+        <DurationStatistic label={t('recipe.prepTime')} minutes={recipe.prepMin} />
+        <DurationStatistic label={t('recipe.cookTime')} minutes={recipe.cookMin} />
+        <DurationStatistic label={t('recipe.totalTime')} minutes={recipe.totalMin} />
+        <Statistic label={t(`difficulty.${recipe.difficulty}`)}>
           <DifficultyDots difficulty={recipe.difficulty} />
-        </Figure>
+        </Statistic>
       </View>
     </View>
   );
@@ -52,7 +52,7 @@ export const RecipeIntroduction = ({recipe}: {recipe: Recipe}) => {
 const styles = StyleSheet.create({
   introduction: {gap: spacing.xs},
   origin: {textTransform: 'uppercase', letterSpacing: 0.5},
-  figures: {
+  statistics: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.sm,
@@ -60,6 +60,6 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderRadius: radii.card,
   },
-  figure: {flexGrow: 1, alignItems: 'center', justifyContent: 'flex-end'},
-  figureValue: {minHeight: 20, justifyContent: 'center'},
+  statistic: {flexGrow: 1, alignItems: 'center', justifyContent: 'flex-end'},
+  statisticValue: {minHeight: 20, justifyContent: 'center'},
 });

@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../components/Button';
-import {NoteCard} from '../../components/NoteCard';
+import {NotePanel} from '../../components/NotePanel';
 import {RecipeCarousel} from '../../components/RecipeCarousel';
 import {SectionHeader} from '../../components/SectionHeader';
 import type {Recipe} from '../../domain/recipe/recipe';
@@ -28,7 +28,7 @@ export const RecipeMethod = memo(function RecipeMethod({recipe, chosenServings, 
   return (
     <>
       {note ? (
-        <NoteCard text={note.text} onEdit={openNoteEditor} />
+        <NotePanel text={note.text} onEdit={openNoteEditor} />
       ) : (
         <Button variant="outlined" icon="note-plus-outline" label={t('note.add')} onPress={openNoteEditor} />
       )}

@@ -45,7 +45,7 @@ export const CatalogUpdateRow = () => {
   const {data: catalogMeta} = useGetCatalogMetaQuery();
   const download = useAppSelector((state) => state.catalogDownload);
   // The result of the launch's own download says nothing about updates.
-  const [hasAsked, setHasAsked] = useState(false);
+  const [hasRequestedCheck, setHasRequestedCheck] = useState(false);
 
   return (
     <View>
@@ -55,7 +55,7 @@ export const CatalogUpdateRow = () => {
         label={t('settings.catalog.check')}
         disabled={download.isRunning}
         onPress={() => {
-          setHasAsked(true);
+          setHasRequestedCheck(true);
           void dispatch(downloadCatalog());
         }}
       />
@@ -66,7 +66,7 @@ export const CatalogUpdateRow = () => {
         {download.isRunning && download.progress ? (
           <DownloadProgress progress={download.progress} />
         ) : (
-          hasAsked && (
+          hasRequestedCheck && (
             <LiveText role="alert" color={download.result?.status === 'failed' ? 'error' : 'onSurface'}>
               {formatStatus(t, download, Boolean(catalogMeta))}
             </LiveText>

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
+import {CheckableIngredients} from '../../components/CheckableIngredients';
 import {FavoriteButton} from '../../components/FavoriteButton';
-import {IngredientChecklist} from '../../components/IngredientChecklist';
 import {RecipePicture} from '../../components/RecipePicture';
 import {Screen} from '../../components/Screen';
 import {SectionHeader} from '../../components/SectionHeader';
@@ -37,7 +37,7 @@ interface Props {
   navigation: StackScreenProps<'Recipe'>['navigation'];
 }
 
-export const RecipeDetail = ({recipe, plannedServings, navigation}: Props) => {
+export const RecipeContent = ({recipe, plannedServings, navigation}: Props) => {
   const {t} = useTranslation();
   const recipeId = recipe.id;
   const householdSize = useSetting('householdSize');
@@ -53,7 +53,7 @@ export const RecipeDetail = ({recipe, plannedServings, navigation}: Props) => {
   const pictureHeight =
     useWindowDimensions().width / (recipe.photoPath === null ? PLACEHOLDER_ASPECT_RATIO : PICTURE_ASPECT_RATIO);
   const [isNameScrolledOut, setIsNameScrolledOut] = useState(false);
-  // With a timer running, the dish is already on the stove.
+  // A timer means that cooking has started, so Cook mode resumes at that timer's step.
   const startCooking = () =>
     navigation.navigate('Cook', {
       recipeId,
@@ -95,7 +95,7 @@ export const RecipeDetail = ({recipe, plannedServings, navigation}: Props) => {
             <SectionHeader title={t('ingredients.title')}>
               <ServingsStepper servings={servings} onChange={setChosenServings} />
             </SectionHeader>
-            <IngredientChecklist
+            <CheckableIngredients
               lines={hasPainted ? ingredientLines : ingredientLines.slice(0, FIRST_LINE_COUNT)}
               checklist={checklist}
             />

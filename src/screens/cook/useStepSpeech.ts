@@ -5,7 +5,7 @@ import {useAppDispatch, useSetting} from '../../redux/hooks/storeHooks';
 import {speakText, stopSpeech} from '../../redux/thunks/speechThunks';
 
 /** Speaks the step when Read aloud is on, and stops all speech, Repeat included, on leaving the step. */
-export const useReadAloud = (step: Step | undefined) => {
+export const useStepSpeech = (step: Step | undefined) => {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const isEnabled = useSetting('isReadAloudEnabled');

@@ -63,7 +63,7 @@ const Snackbar = ({message, action}: SnackbarMessage) => {
 };
 
 /** Paper's own snackbar has a 40 dp action, and is announced on Android only. */
-export const GlobalSnackbar = () => {
+export const SnackbarHost = () => {
   const snackbar = useAppSelector((state) => state.snackbar.current);
   return snackbar && <Snackbar key={snackbar.id} {...snackbar} />;
 };

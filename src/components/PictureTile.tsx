@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** A picture above its caption, as wide as its container. */
-export const RecipeTile = ({recipe, onPress, pictureAspectRatio}: Props) => {
+export const PictureTile = ({recipe, onPress, pictureAspectRatio}: Props) => {
   const {t} = useTranslation();
   return (
     <Touchable aria-label={formatRecipeLabel(t, recipe)} onPress={() => onPress(recipe.id)} style={styles.tile}>

@@ -84,7 +84,7 @@ const IngredientFields = ({rowId, rowNumber}: {rowId: string; rowNumber: number}
 
 const MemoizedIngredientFields = memo(IngredientFields);
 
-export const IngredientList = () => {
+export const IngredientRowSection = () => {
   const {t} = useTranslation();
   return (
     <RowSection

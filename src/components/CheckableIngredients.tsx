@@ -19,7 +19,7 @@ interface Props {
   checklist: Checklist;
 }
 
-export const IngredientChecklist = ({lines, checklist}: Props) => {
+export const CheckableIngredients = ({lines, checklist}: Props) => {
   const {t} = useTranslation();
   const {colors} = useAppTheme();
   const {width, fontScale} = useWindowDimensions();

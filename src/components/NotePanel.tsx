@@ -11,7 +11,7 @@ interface Props {
   onEdit: () => void;
 }
 
-export const NoteCard = ({text, onEdit}: Props) => {
+export const NotePanel = ({text, onEdit}: Props) => {
   const {t} = useTranslation();
   const {colors} = useAppTheme();
   return (

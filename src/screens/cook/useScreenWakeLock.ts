@@ -7,7 +7,7 @@ import {setScreenAwake} from '../../redux/thunks/deviceThunks';
  * Follows focus, because a stack keeps covered screens mounted. Not `useFocusEffect`: when one Cook screen opens
  * another, it runs the old screen's cleanup after the new screen's effect.
  */
-export const useScreenAwake = () => {
+export const useScreenWakeLock = () => {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   useEffect(() => {

@@ -61,7 +61,7 @@ const StepFields = ({rowId, index, onOpenMenu}: StepPosition & {onOpenMenu: (ste
 
 const getRowKey = (rowId: string) => rowId;
 
-export const StepList = () => {
+export const StepRowSection = () => {
   const {t} = useTranslation();
   const {actions, getState} = useEditorStore();
   const {removeRow} = useRowActions('steps');

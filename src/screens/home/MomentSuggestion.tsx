@@ -16,21 +16,24 @@ interface Props {
   onRecipePress: (recipeId: string) => void;
 }
 
-export const SuggestionSection = ({mainCourses, onRecipePress}: Props) => {
+export const MomentSuggestion = ({mainCourses, onRecipePress}: Props) => {
   const {t} = useTranslation();
   const [moment, setMoment] = useState<Moment>('lunch');
   const [drawnIdsByMoment, setDrawnIdsByMoment] = useState<Partial<Record<Moment, string[]>>>({});
   const [firstRandomValue] = useState(Math.random);
 
-  const pool = useMemo(() => mainCourses.filter((recipe) => matchesMoment(recipe, moment)), [mainCourses, moment]);
+  const candidates = useMemo(
+    () => mainCourses.filter((recipe) => matchesMoment(recipe, moment)),
+    [mainCourses, moment],
+  );
   const drawnIds = drawnIdsByMoment[moment] ?? [];
-  const suggestion = pool.find(({id}) => id === drawnIds.at(-1));
-  const drawNext = (randomValue: number) =>
-    setDrawnIdsByMoment({...drawnIdsByMoment, [moment]: drawSuggestion(pool, drawnIds, randomValue)});
+  const suggestion = candidates.find(({id}) => id === drawnIds.at(-1));
+  const drawNextSuggestion = (randomValue: number) =>
+    setDrawnIdsByMoment({...drawnIdsByMoment, [moment]: drawSuggestion(candidates, drawnIds, randomValue)});
 
   // The first draw of a moment, or the suggested recipe has just been deleted.
-  if (!suggestion && pool.length > 0) {
-    drawNext(firstRandomValue);
+  if (!suggestion && candidates.length > 0) {
+    drawNextSuggestion(firstRandomValue);
   }
 
   return (
@@ -53,7 +56,7 @@ export const SuggestionSection = ({mainCourses, onRecipePress}: Props) => {
         <SuggestionCard
           recipe={suggestion}
           onPress={() => onRecipePress(suggestion.id)}
-          onReshuffle={pool.length > 1 ? () => drawNext(Math.random()) : undefined}
+          onReshuffle={candidates.length > 1 ? () => drawNextSuggestion(Math.random()) : undefined}
         />
       ) : (
         <Card style={styles.emptyCard}>
