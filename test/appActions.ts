@@ -29,9 +29,17 @@ export const pressElement = async (role: Role, name: string | RegExp) => {
 
 export const pressButton = (name: string | RegExp) => pressElement('button', name);
 
+/** Two presses with no render between them. */
+export const doublePressButton = async (name: string | RegExp) => {
+  const button = screen.getByRole('button', {name});
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await settleApp();
+};
+
 export const openTab = (name: string) => pressElement('tab', name);
 
-/** Replaces the text of the field labelled `label`. */
+/** Replaces the text of the field labeled `label`. */
 export const enterText = async (label: string | RegExp, text: string) => {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await settleApp();

@@ -89,11 +89,16 @@ it('leaves no personal text in the bytes of the database file or its log', async
   expect([...fixture.findPersonalText()]).toEqual([]);
 });
 
-it('keeps only the current catalog and its picture, and clears the cache', async () => {
+it('keeps only the current catalog and its picture', async () => {
   await deleteAllData();
 
   expect(await fixture.database.getAll('SELECT id FROM recipes')).toEqual([{id: 'gboma-dessi'}]);
   expect(fixture.files.paths).toEqual(['catalog/current.webp']);
+});
+
+it('clears the cache', async () => {
+  await deleteAllData();
+
   expect(fixture.files.clearCacheCount).toBe(1);
 });
 

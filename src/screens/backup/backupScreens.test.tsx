@@ -1,6 +1,6 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {strFromU8, unzipSync} from 'fflate';
-import {pressButton, settleApp} from '../../../test/appActions';
+import {doublePressButton, pressButton, settleApp} from '../../../test/appActions';
 import {buildBackupFile, buildLunchEntry, buildNote, buildRecords} from '../../../test/backupFixtures';
 import {buildOwnRecipe} from '../../../test/recipeFixtures';
 import {renderApp} from '../../../test/renderApp';
@@ -23,25 +23,44 @@ const pickBackup = async (file: Uint8Array, phoneRecords?: Partial<PersonalRecor
 };
 
 describe('Backup', () => {
-  it('creates a file that is sent once for a double tap, and keeps it for the recipient', async () => {
-    const {sharing, files} = await openFromSettings('Back up', {recipes: [buildOwnRecipe()]});
-    expect(screen.getByLabelText('My recipes, 1')).toBeOnTheScreen();
+  const createBackup = async (recipe = buildOwnRecipe()) => {
+    const app = await openFromSettings('Back up', {recipes: [recipe]});
     await pressButton('Create backup');
+    return app;
+  };
 
-    const sendButton = screen.getByRole('button', {name: 'Send the file'});
-    fireEvent.press(sendButton);
-    fireEvent.press(sendButton);
-    await settleApp();
-    await pressButton('Back');
+  it('counts what the file will hold', async () => {
+    await openFromSettings('Back up', {recipes: [buildOwnRecipe()]});
 
-    expect(sharing.sharedFiles).toMatchObject([{mimeType: 'application/zip', path: files.paths[0]}]);
-    const entries = Object.values(unzipSync(sharing.sharedFiles[0]?.bytes ?? new Uint8Array()));
+    expect(screen.getByLabelText('My recipes, 1')).toBeOnTheScreen();
+  });
+
+  it('sends the file once on a double tap', async () => {
+    const {sharing} = await createBackup();
+
+    await doublePressButton('Send the file');
+
+    const entries = sharing.sharedFiles.flatMap(({bytes}) => Object.values(unzipSync(bytes)));
     expect(entries.map((entry) => strFromU8(entry))).toEqual([expect.stringContaining('Sauce de maman')]);
   });
 
-  it('warns of a missing photo, and says saved only once a directory is chosen', async () => {
-    const {sharing} = await openFromSettings('Back up', {recipes: [buildOwnRecipe({photoPath: 'photos/gone.jpg'})]});
-    await pressButton('Create backup');
+  it('keeps a sent file for the recipient after the screen closes', async () => {
+    const {sharing, files} = await createBackup();
+    await pressButton('Send the file');
+
+    await pressButton('Back');
+
+    expect(sharing.sharedFiles).toMatchObject([{mimeType: 'application/zip', path: files.paths[0]}]);
+  });
+
+  it('warns of a missing photo', async () => {
+    await createBackup(buildOwnRecipe({photoPath: 'photos/missing.jpg'}));
+
+    expect(screen.getByText('1 photo could not be found. Everything else is there.')).toBeOnTheScreen();
+  });
+
+  it('says saved only once a directory is chosen', async () => {
+    const {sharing} = await createBackup();
     sharing.isDirectoryPickerCanceled = true;
     await pressButton('Save to a folder');
     expect(screen.queryByRole('heading', {name: 'Backup saved'})).toBeNull();
@@ -51,15 +70,19 @@ describe('Backup', () => {
 
     expect(sharing.savedFiles).toHaveLength(1);
     expect(screen.getByRole('heading', {name: 'Backup saved'})).toBeOnTheScreen();
-    expect(screen.getByText('1 photo could not be found. Everything else is there.')).toBeOnTheScreen();
   });
 });
 
 describe('Restore', () => {
-  it('shows what the file holds, then restores it with its settings', async () => {
-    await pickBackup(await buildBackupFile(undefined, {...DEFAULT_SETTINGS, language: 'fr'}));
+  it('shows what the file holds', async () => {
+    await pickBackup(await buildBackupFile());
+
     expect(screen.getByRole('heading', {name: 'Backup of January 11, 2027'})).toBeOnTheScreen();
     expect(screen.getByLabelText('Drafts, 1')).toBeOnTheScreen();
+  });
+
+  it('restores the file with its settings', async () => {
+    await pickBackup(await buildBackupFile(undefined, {...DEFAULT_SETTINGS, language: 'fr'}));
 
     await pressButton('Restore');
 
@@ -74,16 +97,24 @@ describe('Restore', () => {
     expect(screen.getByRole('button', {name: 'Choose another file'})).toBeOnTheScreen();
   });
 
-  it('reports a skipped dish, and shares a note that did not fit', async () => {
+  it('reports a dish that a full slot refused', async () => {
     const recipes = ['a', 'b', 'c', 'd'].map((id) => buildOwnRecipe({id, name: `Plat ${id}`}));
-    const file = await buildBackupFile({recipes, notes: [buildNote('Bon', 'a')], planEntries: [buildLunchEntry('d')]});
-    const planEntries = ['a', 'b', 'c'].map(buildLunchEntry);
-    const {sharing} = await pickBackup(file, {recipes, notes: [buildNote('x'.repeat(2000), 'a')], planEntries});
+    const file = await buildBackupFile({recipes, planEntries: [buildLunchEntry('d')]});
+    await pickBackup(file, {recipes, planEntries: ['a', 'b', 'c'].map(buildLunchEntry)});
+
+    await pressButton('Restore');
+
+    expect(screen.getByText('January 11, 2027 · Lunch')).toBeOnTheScreen();
+  });
+
+  it('lets the user copy or share a note that did not fit', async () => {
+    const recipes = [buildOwnRecipe({id: 'a', name: 'Plat a'})];
+    const file = await buildBackupFile({recipes, notes: [buildNote('Bon', 'a')]});
+    const {sharing} = await pickBackup(file, {recipes, notes: [buildNote('x'.repeat(2000), 'a')]});
     await pressButton('Restore');
 
     await pressButton('Share the note: Plat a');
 
-    expect(screen.getByText('January 11, 2027 · Lunch')).toBeOnTheScreen();
     expect(screen.getByText('Bon')).toHaveProp('selectable', true);
     expect(sharing.sharedTexts).toEqual(['Plat a\n\nBon']);
   });
@@ -99,7 +130,7 @@ describe('Restore', () => {
     expect(screen.getByRole('heading', {name: 'Restore complete'})).toBeOnTheScreen();
   });
 
-  it('shows progress, and leaves nothing behind when the user goes back midway', async () => {
+  it('leaves no file or record when the user goes back at 50%', async () => {
     const {files} = await pickBackup(await buildBackupFile());
     const writeBytes = files.writeBytes.bind(files);
     let resumeWrite: () => void = () => undefined;

@@ -131,10 +131,10 @@ describe('the voice', () => {
     ['leaving Cook mode', () => pressButton('Close')],
     ['going to the background', () => setAppState('background')],
     ['turning Read aloud off', () => pressElement('switch', 'Read aloud')],
-  ])('stops on %s', async (_cause, act) => {
+  ])('stops on %s', async (_cause, triggerCause) => {
     const {speech} = await startCooking({settings: {isReadAloudEnabled: true}});
 
-    await act();
+    await triggerCause();
 
     expect(speech.calls).toMatchObject([{type: 'speak'}, {type: 'stop'}]);
   });

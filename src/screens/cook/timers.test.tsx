@@ -1,6 +1,13 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {Vibration} from 'react-native';
-import {advanceTime, openRecipe, pressButton, setAppState, settleApp} from '../../../test/appActions';
+import {
+  advanceTime,
+  doublePressButton,
+  openRecipe,
+  pressButton,
+  setAppState,
+  settleApp,
+} from '../../../test/appActions';
 import {FakeNotificationScheduler} from '../../../test/fakes/FakeNotificationScheduler';
 import {renderApp} from '../../../test/renderApp';
 
@@ -45,11 +52,8 @@ describe('a timer', () => {
 
   it('starts once on a double tap', async () => {
     const {notifications} = await openTimedStep();
-    const startButton = screen.getByRole('button', {name: START_TIMER});
 
-    fireEvent.press(startButton);
-    fireEvent.press(startButton);
-    await settleApp();
+    await doublePressButton(START_TIMER);
 
     expect(notifications.scheduled).toHaveLength(1);
   });
@@ -177,6 +181,17 @@ describe('a timer that ends', () => {
     await advanceMinutes(10);
 
     expect(await notifications.listIds()).toHaveLength(1);
+  });
+
+  it('in the background loses its notification on return to the foreground', async () => {
+    const {notifications} = await startTimer();
+    await setAppState('background');
+    shiftClockByMinutes(11);
+    expect(await notifications.listIds()).toHaveLength(1);
+
+    await setAppState('active');
+
+    expect(await notifications.listIds()).toEqual([]);
   });
 
   it('in the foreground keeps its notification, which plays the sound', async () => {

@@ -29,6 +29,7 @@ describe('the photo', () => {
     const {files} = await openNewRecipe();
     await takePhoto();
     await pressButton('Close');
+    expect(files.paths).toEqual([GENERATED_PHOTO]);
 
     await pressButton('Discard draft: Untitled recipe');
     await pressButton('Delete');

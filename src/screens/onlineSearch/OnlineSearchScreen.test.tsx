@@ -10,14 +10,21 @@ const typeSearch = async (text: string) => {
 };
 
 describe('More ideas online', () => {
-  it('sends the text only on submit, and says when nothing matches', async () => {
+  it('sends the text only on submit', async () => {
     const {recipeSource} = await typeSearch(' wagasi ');
-    recipeSource.results = [];
     expect(recipeSource.searchedTexts).toEqual([]);
 
     await pressButton('Search');
 
     expect(recipeSource.searchedTexts).toEqual(['wagasi']);
+  });
+
+  it('says when nothing matches', async () => {
+    const {recipeSource} = await typeSearch('wagasi');
+    recipeSource.results = [];
+
+    await pressButton('Search');
+
     expect(screen.getByText('Nothing for “wagasi”')).toBeOnTheScreen();
   });
 
@@ -34,7 +41,7 @@ describe('More ideas online', () => {
     expect(links.openedUrls).toEqual(['https://example.org/r/1']);
   });
 
-  it('offers Retry when the source fails, and writes nothing', async () => {
+  it('offers Retry when the source fails', async () => {
     const {recipeSource} = await typeSearch('gboma');
     recipeSource.isReachable = false;
     await pressButton('Search');
@@ -44,7 +51,14 @@ describe('More ideas online', () => {
     await pressButton('Retry');
 
     expect(screen.getByRole('button', {name: 'Gboma dessi'})).toBeOnTheScreen();
+  });
+
+  it('writes no draft for results that are not imported', async () => {
+    await typeSearch('gboma');
+    await pressButton('Search');
+
     await pressButton('Back');
+
     expect(screen.getByText('The family notebook')).toBeOnTheScreen();
   });
 });

@@ -1,5 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {advanceTime, openRecipe, openTab, pressButton, setAppState, settleApp} from '../../../test/appActions';
+import {advanceTime, doublePressButton, openRecipe, openTab, pressButton, setAppState} from '../../../test/appActions';
 import {buildPlanEntry, planMondayLunch} from '../../../test/planFixtures';
 import {renderApp} from '../../../test/renderApp';
 import {insertPlanEntries} from '../../database/planRepository';
@@ -20,13 +20,6 @@ const listDishNames = () =>
   screen
     .queryAllByRole('button', {name: /^More actions: /})
     .map(({props}) => String(props.accessibilityLabel).replace('More actions: ', ''));
-
-const pressTwice = async (name: string | RegExp) => {
-  const button = screen.getByRole('button', {name});
-  fireEvent.press(button);
-  fireEvent.press(button);
-  await settleApp();
-};
 
 describe('the planner', () => {
   it('refuses a tap on a full slot', async () => {
@@ -106,16 +99,24 @@ describe('the planner', () => {
     ]);
   });
 
-  it('copies last week once on a double tap, and reopens on that week', async () => {
-    const {restartApp} = await openPlanner(['Ablo']);
+  it('copies last week once on a double tap', async () => {
+    await openPlanner(['Ablo']);
     await pressButton('Next week');
 
-    await pressTwice('Copy last week');
+    await doublePressButton('Copy last week');
+
+    expect(screen.getByText('January 18 – 24 · 1 dish')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', {name: 'Copy last week'})).toBeNull();
+  });
+
+  it('reopens on the last week viewed', async () => {
+    const {restartApp} = await openPlanner([]);
+    await pressButton('Next week');
 
     await restartApp();
     await openTab('Week');
-    expect(screen.getByText('January 18 – 24 · 1 dish')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', {name: 'Copy last week'})).toBeNull();
+
+    expect(screen.getByRole('heading', {name: 'Next week'})).toBeOnTheScreen();
   });
 
   it('moves on to the new week when the app returns on a later Monday', async () => {
@@ -139,7 +140,7 @@ describe('Add to plan', () => {
     await pressButton('Add to plan');
     await pressButton('Next week');
 
-    await pressTwice('Dinner, Monday, January 18, Free');
+    await doublePressButton('Dinner, Monday, January 18, Free');
 
     await pressButton('View');
     expect(screen.getByText('January 18 – 24 · 1 dish')).toBeOnTheScreen();
@@ -172,7 +173,7 @@ describe('Fill my week', () => {
     await openPlanner(['Ablo']);
     await pressButton('Fill my week');
 
-    await pressTwice('Add 1 meal');
+    await doublePressButton('Add 1 meal');
 
     expect(screen.getByText('January 11 – 17 · 3 dishes')).toBeOnTheScreen();
   });

@@ -64,7 +64,7 @@ describe('typing', () => {
     expect(screen.getByText('Also called Sauce gboma')).toBeOnTheScreen();
   });
 
-  it('completes the last ingredient, and names the matched ingredients', async () => {
+  it('completes the last ingredient', async () => {
     await renderSearch();
     await pressElement('radio', 'Ingredient');
     await enterQuery('tomate, pim');
@@ -72,6 +72,14 @@ describe('typing', () => {
     await pressButton('Add ingredient: piment vert');
 
     expect(getField()).toHaveDisplayValue('tomate, piment vert, ');
+  });
+
+  it('names the ingredients that matched', async () => {
+    await renderSearch();
+    await pressElement('radio', 'Ingredient');
+
+    await enterQuery('tomate, piment vert');
+
     expect(screen.getByText('tomate · piment vert')).toBeOnTheScreen();
   });
 
@@ -88,13 +96,21 @@ describe('typing', () => {
 });
 
 describe('filters', () => {
-  it('shows the live count and disables the options without results', async () => {
+  it('shows the live count', async () => {
     await renderSearch();
     await pressButton('Filters');
 
     await pressElement('radio', /^30\smin$/);
 
     expect(screen.getByRole('button', {name: 'Show 2 recipes'})).toBeOnTheScreen();
+  });
+
+  it('disables the options without results', async () => {
+    await renderSearch();
+    await pressButton('Filters');
+
+    await pressElement('radio', /^30\smin$/);
+
     expect(screen.getByRole('checkbox', {name: 'Festive'})).toBeDisabled();
     expect(screen.getByRole('switch', {name: 'Favorites only'})).toBeDisabled();
     expect(screen.getByRole('checkbox', {name: 'Sauces'})).toBeEnabled();
@@ -174,6 +190,15 @@ describe('without results', () => {
     await pressButton(buttonName);
 
     expect(listResultNames()).toEqual(expectedNames);
+  });
+
+  it('offers the time filter for a quick craving', async () => {
+    await renderSearch();
+    await enterQuery('something quick');
+
+    await pressButton(/30\smin/);
+
+    expect(listResultNames().sort()).toEqual(['Moyo', 'Pâte blanche']);
   });
 
   it('offers the download when the phone has no recipe', async () => {

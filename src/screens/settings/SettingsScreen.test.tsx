@@ -153,6 +153,8 @@ describe('Delete all my data', () => {
     await pressButton('Settings');
 
     await pressButton('Delete all my data');
+    expect(notifications.scheduled).toHaveLength(1);
+
     await pressButton('Delete everything');
 
     expect(notifications.scheduled).toEqual([]);
