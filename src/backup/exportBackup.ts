@@ -4,7 +4,7 @@ import {readPersonalRecords} from '../database/backupRepository';
 import type {FileStore} from '../device/fileStore';
 import {CONTENT_ENTRY_NAME, serializeBackupContent} from '../domain/backup/backupContent';
 import {assertWithinBackupLimit, toBackupRefusal, type BackupRefusal} from '../domain/backup/backupError';
-import {listRecordPhotoPaths, omitMissingPhotos} from '../domain/backup/personalRecords';
+import {listRecordPhotoPaths, omitMissingPhotos} from '../domain/backup/recordPhotos';
 import type {Settings} from '../domain/settings/settings';
 import {deleteBackupFiles, enqueueDataTask, EXPORT_DIRECTORY, type BackupServices} from './backupServices';
 import {processWithProgress, type TransferOptions} from './processWithProgress';

@@ -2,12 +2,11 @@ import type {PersonalRecords} from '../domain/backup/personalRecords';
 import type {ShoppingItem} from '../domain/shopping/shoppingList';
 import {listDrafts, upsertDrafts} from './draftRepository';
 import {insertRows} from './insertRows';
+import {insertPlanEntries} from './planRepository';
 import {findRecipes} from './recipeRepository';
 import {upsertRecipes} from './recipeWrites';
+import {splitIntoBatches} from './splitIntoBatches';
 import type {SqlExecutor} from './sqlConnection';
-
-// Bounds the JSON that one statement binds, which a cheap phone holds in memory several times over.
-const RECIPE_BATCH_SIZE = 500;
 
 const COLUMNS = {
   notes: ['recipeId', 'text', 'updatedAt'],
@@ -56,8 +55,8 @@ export const readPersonalRecords = async (
 
 /** Replaces a recipe, draft or note that has the same key. */
 export const writePersonalRecords = async (transaction: SqlExecutor, records: PersonalRecords): Promise<void> => {
-  for (let offset = 0; offset < records.recipes.length; offset += RECIPE_BATCH_SIZE) {
-    await upsertRecipes(transaction, records.recipes.slice(offset, offset + RECIPE_BATCH_SIZE));
+  for (const batch of splitIntoBatches(records.recipes)) {
+    await upsertRecipes(transaction, batch);
   }
   await upsertDrafts(transaction, records.drafts);
   await insertRows(transaction, {
@@ -72,7 +71,7 @@ export const writePersonalRecords = async (transaction: SqlExecutor, records: Pe
     rows: records.favorites,
     conflictClause: 'ON CONFLICT DO NOTHING',
   });
-  await insertRows(transaction, {table: 'planEntries', columns: COLUMNS.planEntries, rows: records.planEntries});
+  await insertPlanEntries(transaction, records.planEntries);
   await insertRows(transaction, {
     table: 'shoppingItems',
     columns: COLUMNS.shoppingItems,

@@ -1,19 +1,18 @@
 import {parseCatalog, type Catalog, type CatalogRecipe} from '../domain/catalog/catalog';
 import {CatalogError} from '../domain/catalog/catalogError';
 import type {CatalogImportResult} from '../domain/catalog/catalogMeta';
-import {hasSameContent, toRecipeInput} from '../domain/catalog/catalogRecipe';
+import {toRecipeInput} from '../domain/catalog/catalogRecipe';
 import type {CatalogImage, Manifest} from '../domain/catalog/manifest';
 import type {Recipe} from '../domain/recipe/recipe';
+import {serializeRecipeContent} from '../domain/recipe/serializeRecipeContent';
 import {listCatalogImages, readCatalogMeta} from './catalogRepository';
 import type {Database} from './database';
 import {replaceGlossary} from './glossaryRepository';
 import {insertRows} from './insertRows';
 import {findRecipes} from './recipeRepository';
 import {upsertRecipes} from './recipeWrites';
+import {splitIntoBatches} from './splitIntoBatches';
 import type {SqlExecutor} from './sqlConnection';
-
-// Bounds the JSON that one statement binds or returns, which a cheap phone holds in memory several times over.
-const RECIPE_BATCH_SIZE = 500;
 
 interface ImportContext {
   version: number;
@@ -29,7 +28,7 @@ const getRecipeChange = (recipe: CatalogRecipe, stored: Recipe | undefined, cont
     return 'added';
   }
   const hasSameImage = context.images.get(recipe.id)?.sha256 === context.previousImageHashes.get(recipe.id);
-  return hasSameImage && hasSameContent(recipe, stored) ? 'unchanged' : 'changed';
+  return hasSameImage && serializeRecipeContent(recipe) === serializeRecipeContent(stored) ? 'unchanged' : 'changed';
 };
 
 const importRecipeBatch = async (
@@ -82,8 +81,7 @@ const replaceCatalog = async (
   await transaction.run('DELETE FROM catalogImages');
 
   const changes: RecipeChange[] = [];
-  for (let offset = 0; offset < recipes.length; offset += RECIPE_BATCH_SIZE) {
-    const batch = recipes.slice(offset, offset + RECIPE_BATCH_SIZE);
+  for (const batch of splitIntoBatches(recipes)) {
     changes.push(...(await importRecipeBatch(transaction, batch, {version, importedAt, images, previousImageHashes})));
   }
   const removedCount = await transaction.run(

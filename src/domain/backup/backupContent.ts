@@ -2,7 +2,8 @@ import * as z from 'zod/v3';
 import {parseSettings, type Settings} from '../settings/settings';
 import {getFirstIssue, positiveIntegerSchema} from '../validation/schemas';
 import {assertWithinBackupLimit, BackupError} from './backupError';
-import {listRecordPhotoPaths, personalRecordsSchema, timestampSchema, type PersonalRecords} from './personalRecords';
+import {personalRecordsSchema, timestampSchema, type PersonalRecords} from './personalRecords';
+import {listRecordPhotoPaths} from './recordPhotos';
 
 export const CONTENT_ENTRY_NAME = 'wadunu-backup.json';
 export const BACKUP_MIME_TYPE = 'application/zip';

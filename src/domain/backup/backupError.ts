@@ -33,7 +33,7 @@ export const assertWithinBackupLimit = (limit: BackupLimit, value: number, locat
   }
 };
 
-/** For `Promise.catch`. Rethrows any error but a `BackupError`. */
+/** Rethrows any error but a `BackupError`. */
 export const toBackupRefusal = (error: unknown): BackupRefusal => {
   if (error instanceof BackupError) {
     return error.refusal;

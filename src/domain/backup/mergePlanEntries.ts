@@ -1,4 +1,4 @@
-import {MAX_ENTRIES_PER_SLOT, type PlanEntry} from '../plan/planEntry';
+import {findSlotRefusal, type PlanEntry} from '../plan/planEntry';
 
 const getSlotKey = ({date, slot}: PlanEntry) => `${date} ${slot}`;
 
@@ -16,16 +16,17 @@ export const mergePlanEntries = (phoneEntries: PlanEntry[], backupEntries: PlanE
   const skippedEntries: PlanEntry[] = [];
   for (const entry of newEntries.sort((first, second) => first.position - second.position)) {
     const slotEntries = getSlotEntries(entry);
-    if (slotEntries.some(({recipeId}) => recipeId === entry.recipeId)) {
-      continue;
-    }
-    if (slotEntries.length >= MAX_ENTRIES_PER_SLOT) {
+    const refusal = findSlotRefusal(slotEntries, entry.recipeId);
+    if (refusal === 'slotFull') {
       skippedEntries.push(entry);
-      continue;
+    } else if (refusal === null) {
+      const addedEntry = {
+        ...entry,
+        position: Math.max(entry.position, ...slotEntries.map(({position}) => position + 1)),
+      };
+      addToSlot(addedEntry);
+      planEntries.push(addedEntry);
     }
-    const addedEntry = {...entry, position: Math.max(entry.position, ...slotEntries.map(({position}) => position + 1))};
-    addToSlot(addedEntry);
-    planEntries.push(addedEntry);
   }
   return {planEntries, skippedEntries};
 };

@@ -1,5 +1,6 @@
 import type {EditorDraft} from '../editor/recipeForm';
 import type {RecipeInput} from '../recipe/recipe';
+import {serializeRecipeContent} from '../recipe/serializeRecipeContent';
 import type {PersonalRecords} from './personalRecords';
 
 /** One side of a merge: the phone, or the backup. */
@@ -18,13 +19,7 @@ interface Version {
 export const getBaseId = (id: string): string => id.replace(/~\d+$/, '');
 
 const serializeRecipe = (recipe: RecipeInput) =>
-  JSON.stringify([
-    [recipe.source, recipe.name, recipe.description, recipe.aliases, recipe.country, recipe.region],
-    [recipe.category, recipe.course, recipe.moodTags, recipe.servedWith, recipe.originUrl],
-    [recipe.difficulty, recipe.prepMin, recipe.cookMin, recipe.servings],
-    recipe.ingredients.map(({quantity, quantityMax, unit, name}) => [quantity, quantityMax, unit, name]),
-    recipe.steps.map(({text, timerMin}) => [text, timerMin]),
-  ]);
+  JSON.stringify([recipe.source, recipe.originUrl]) + serializeRecipeContent(recipe);
 
 // The order of keys depends on whether the editor or a restore built the object.
 const serializeForm = ({form}: EditorDraft) =>

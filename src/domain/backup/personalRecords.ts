@@ -13,16 +13,11 @@ import {
   TIMER_MINUTES_RANGE,
 } from '../recipe/recipeLimits';
 import {countCodePoints} from '../text/countCodePoints';
-import {createIntegerSchema, difficultySchema} from '../validation/schemas';
+import {createIntegerSchema, createUniqueListSchema, difficultySchema} from '../validation/schemas';
 
 // Counting code points allocates, so it is left for the texts that UTF-16 length does not decide.
 const isWithinLength = (text: string, maxLength: number) =>
   text.length <= maxLength || (text.length <= 2 * maxLength && countCodePoints(text) <= maxLength);
-
-const createUniqueListSchema = <Item>(
-  itemSchema: z.ZodType<Item, z.ZodTypeDef, unknown>,
-  getKey: (item: Item) => string,
-) => z.array(itemSchema).refine((items) => new Set(items.map(getKey)).size === items.length, 'Keys must be unique');
 
 /** Converted to UTC, because lists sort timestamps as text. */
 export const timestampSchema = z
@@ -126,18 +121,3 @@ export const personalRecordsSchema = z.object({
 });
 
 export type PersonalRecords = z.output<typeof personalRecordsSchema>;
-
-/** Without duplicates: a draft may show the file of its recipe. */
-export const listRecordPhotoPaths = ({recipes, drafts}: Pick<PersonalRecords, 'recipes' | 'drafts'>): string[] => [
-  ...new Set([...recipes, ...drafts].flatMap(({photoPath}) => photoPath ?? [])),
-];
-
-/** Sets `photoPath` to `null` wherever `isAvailable` is false for it. */
-export const omitMissingPhotos = <Records extends PersonalRecords>(
-  records: Records,
-  isAvailable: (photoPath: string) => boolean,
-): Records => {
-  const omitPhoto = <Owner extends {photoPath: string | null}>(owner: Owner): Owner =>
-    owner.photoPath === null || isAvailable(owner.photoPath) ? owner : {...owner, photoPath: null};
-  return {...records, recipes: records.recipes.map(omitPhoto), drafts: records.drafts.map(omitPhoto)};
-};

@@ -1,8 +1,6 @@
 import * as z from 'zod/v3';
 import {CATEGORIES, COURSES, MOOD_TAGS} from '../recipe/recipe';
-import {difficultySchema} from '../validation/schemas';
-
-const hasUniqueIds = (rows: {id: string}[]) => new Set(rows.map(({id}) => id)).size === rows.length;
+import {createUniqueListSchema, difficultySchema} from '../validation/schemas';
 
 const ingredientRowSchema = z.object({id: z.string(), quantity: z.string(), unit: z.string(), name: z.string()});
 const stepRowSchema = z.object({id: z.string(), text: z.string(), timerMin: z.string()});
@@ -21,8 +19,8 @@ export const recipeFormSchema = z.object({
   description: z.string(),
   region: z.string(),
   moodTags: z.array(z.enum(MOOD_TAGS)),
-  ingredients: z.array(ingredientRowSchema).refine(hasUniqueIds, 'Ingredient row ids must be unique'),
-  steps: z.array(stepRowSchema).refine(hasUniqueIds, 'Step row ids must be unique'),
+  ingredients: createUniqueListSchema(ingredientRowSchema, ({id}) => id),
+  steps: createUniqueListSchema(stepRowSchema, ({id}) => id),
   originUrl: z.string().nullable(),
   /** Values of the edited or copied recipe that have no field; `category` is the one that `course` goes with. */
   baseRecipe: z

@@ -1,1 +1,1 @@
-export const capitalizeText = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+export const capitalizeText = (text: string): string => text.replace(/^./, (letter) => letter.toUpperCase());
