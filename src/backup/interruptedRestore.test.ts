@@ -1,10 +1,9 @@
 import {buildSampleCatalog} from '../../dev/catalogHost/sampleCatalog';
 import {buildBackupFile, buildNote, createPhone, TRANSFER_OPTIONS} from '../../test/backupFixtures';
-import {openTestConnection} from '../../test/openTestDatabase';
+import {openFailingDatabase} from '../../test/openFailingDatabase';
 import {buildOwnRecipe} from '../../test/recipeFixtures';
 import {deleteUnusedImages} from '../catalogSync/catalogImages';
 import {importCatalog} from '../database/catalogImport';
-import {openDatabase} from '../database/database';
 import {restoreBackup} from './restoreBackup';
 
 const PHONE_RECORDS = {
@@ -19,17 +18,7 @@ const DATABASE_WRITE_COUNT = 15;
 const listNumbers = (count: number) => Array.from({length: count}, (_, index) => index + 1);
 
 const createFailingPhone = async () => {
-  const connection = openTestConnection();
-  const writes = {count: 0, failingCount: Infinity};
-  const runWrite = <Result>(write: () => Promise<Result>) => {
-    writes.count += 1;
-    return writes.count === writes.failingCount ? Promise.reject(new Error('disk is full')) : write();
-  };
-  const database = await openDatabase({
-    ...connection,
-    execute: (sql) => runWrite(() => connection.execute(sql)),
-    run: (sql, parameters) => runWrite(() => connection.run(sql, parameters)),
-  });
+  const {database, writes} = await openFailingDatabase();
   const phone = await createPhone(PHONE_RECORDS, 'Photo at ', database);
   writes.count = 0;
   phone.files.writeCount = 0;

@@ -40,6 +40,14 @@ it('restores on a fresh install, with photos and an unknown unit identical', asy
   expect(files.paths).toEqual(['catalog/gboma.webp', 'photos/draft.jpg', 'photos/own.jpg']);
 });
 
+it('restores more recipes than one batch', async () => {
+  const ids = Array.from({length: 501}, (_, index) => `${index}`);
+
+  const {recipes} = await restoreOnto({}, await buildBackupFile({recipes: buildOwnRecipes(ids)}));
+
+  expect(recipes.map(({id}) => id)).toEqual(ids);
+});
+
 it('makes a restored recipe searchable', async () => {
   const {database} = await restoreOnto({}, await buildBackupFile());
 
@@ -210,8 +218,13 @@ it('unites shopping items, without repeating a name within a week', async () => 
     {...item, id: 'a', name: 'savon'},
     {...item, id: 'b', name: 'Gaz'},
   ];
+  const newItems = [
+    {...item, id: 'c', name: 'Charbon'},
+    {...item, id: 'd', name: 'Gaz', weekStart: '2027-01-18'},
+  ];
+  const file = await buildBackupFile({shoppingItems: [{...item, id: 'e', name: 'Savon'}, ...newItems]});
 
-  const {shoppingItems} = await restoreOnto({shoppingItems: phoneItems}, await buildBackupFile());
+  const {shoppingItems} = await restoreOnto({shoppingItems: phoneItems}, file);
 
-  expect(shoppingItems).toEqual(phoneItems);
+  expect(shoppingItems).toEqual([...phoneItems, ...newItems]);
 });

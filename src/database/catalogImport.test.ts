@@ -92,14 +92,23 @@ describe('importCatalog', () => {
     expect(expectedUserData.flat()).toHaveLength(8);
   });
 
-  it('archives a removed recipe, and restores it when its id returns', async () => {
+  it('archives a removed recipe', async () => {
+    const database = await openDatabaseWithCatalog();
+
+    await importCatalog(database, buildUpdate(SAMPLE_SAUCE));
+
+    expect(await findRecipe(database, 'pate-blanche')).toMatchObject({
+      archivedAt: expect.any(String),
+      catalogVersion: 1,
+    });
+  });
+
+  it('restores an archived recipe as added when its id returns', async () => {
     const database = await openDatabaseWithCatalog();
     await importCatalog(database, buildUpdate(SAMPLE_SAUCE));
-    const archivedRecipe = await findRecipe(database, 'pate-blanche');
 
     const result = await importCatalog(database, buildSampleCatalog({version: 3}));
 
-    expect(archivedRecipe).toMatchObject({archivedAt: expect.any(String), catalogVersion: 1});
     expect(await findRecipe(database, 'pate-blanche')).toMatchObject({archivedAt: null, catalogVersion: 3});
     expect(result).toMatchObject({addedCount: 1, changedCount: 0});
   });

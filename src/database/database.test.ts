@@ -1,12 +1,9 @@
-import {mkdtempSync} from 'node:fs';
-import {tmpdir} from 'node:os';
-import path from 'node:path';
 import {openTestDatabase} from '../../test/openTestDatabase';
 import {buildRecipe, insertRecipes} from '../../test/recipeFixtures';
+import {createDatabasePath} from '../../test/createDatabasePath';
 import {NewerDatabaseError} from './migrations';
 import {findRecipe} from './recipeRepository';
 
-const createDatabasePath = () => path.join(mkdtempSync(path.join(tmpdir(), 'wadunu-')), 'test.db');
 const INSERT_FAVORITE = "INSERT INTO favorites VALUES ('gboma-dessi', '2027-01-01T00:00:00.000Z')";
 
 describe('openDatabase', () => {

@@ -1,16 +1,11 @@
-import {mkdtempSync, readFileSync, rmSync} from 'node:fs';
-import {tmpdir} from 'node:os';
-import path from 'node:path';
+import {readFileSync} from 'node:fs';
 import {openTestDatabase} from '../../test/openTestDatabase';
 import {buildRecipe, insertRecipes} from '../../test/recipeFixtures';
+import {createDatabasePath} from '../../test/createDatabasePath';
 import type {Database} from './database';
 import {findNote, saveNote} from './noteRepository';
 
 const RECIPE = buildRecipe();
-
-let storageDirectory: string;
-
-const getDatabasePath = () => path.join(storageDirectory, 'test.db');
 
 const saveText = (database: Database, text: string) =>
   saveNote(database, {recipeId: RECIPE.id, text, updatedAt: '2027-01-11T12:00:00.000Z'});
@@ -21,12 +16,6 @@ const openDatabaseWithNote = async (text: string, filePath?: string) => {
   await saveText(database, text);
   return database;
 };
-
-beforeEach(() => {
-  storageDirectory = mkdtempSync(path.join(tmpdir(), 'wadunu-'));
-});
-
-afterEach(() => rmSync(storageDirectory, {recursive: true}));
 
 describe('saveNote', () => {
   it('stores a text of 2,000 code points', async () => {
@@ -46,11 +35,12 @@ describe('saveNote', () => {
   });
 
   it('leaves no text of a deleted note in the database file', async () => {
-    const database = await openDatabaseWithNote('Le secret de maman', getDatabasePath());
+    const filePath = createDatabasePath();
+    const database = await openDatabaseWithNote('Le secret de maman', filePath);
 
     await saveText(database, '');
     await database.close();
 
-    expect(readFileSync(getDatabasePath()).includes('secret de maman')).toBe(false);
+    expect(readFileSync(filePath).includes('secret de maman')).toBe(false);
   });
 });

@@ -2,6 +2,13 @@ import {openPreviewPage, type PreviewPage} from './openPreviewPage';
 
 let preview: PreviewPage;
 
+const advanceToLastPage = async () => {
+  const nextButton = preview.page.getByRole('button', {name: 'Suivant'});
+  while (await nextButton.isVisible()) {
+    await nextButton.first().click();
+  }
+};
+
 beforeEach(async () => {
   preview = await openPreviewPage();
 });
@@ -25,9 +32,7 @@ it('downloads the catalog, scales a recipe, keeps its timer across a reload and 
   await pressButton(/^Minuteur en cours/);
   const digits = await page.getByRole('timer').innerText();
   await page.getByRole('timer').filter({hasNotText: digits}).waitFor();
-  while (await page.getByRole('button', {name: 'Suivant'}).isVisible()) {
-    await pressButton('Suivant');
-  }
+  await advanceToLastPage();
 
   expect(await page.getByRole('heading', {name: 'Terminé'}).isVisible()).toBe(true);
   expect(consoleProblems).toEqual([]);

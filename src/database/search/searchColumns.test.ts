@@ -1,13 +1,12 @@
-import {mkdtempSync, readFileSync} from 'node:fs';
-import {tmpdir} from 'node:os';
-import path from 'node:path';
+import {readFileSync} from 'node:fs';
 import {openTestDatabase} from '../../../test/openTestDatabase';
 import {buildIngredient, buildOwnRecipe, buildRecipe, insertRecipes} from '../../../test/recipeFixtures';
+import {createDatabasePath} from '../../../test/createDatabasePath';
 import {toMoodTagMask} from './moodTagMask';
 
 describe('the search columns', () => {
   it('leave no text of a deleted recipe in the file', async () => {
-    const filePath = path.join(mkdtempSync(path.join(tmpdir(), 'wadunu-')), 'test.db');
+    const filePath = createDatabasePath();
     const database = await openTestDatabase(filePath);
     const ownRecipe = buildOwnRecipe({name: 'Secrets de tata', ingredients: [buildIngredient({name: 'Sel secret'})]});
     await insertRecipes(database, [buildRecipe(), ownRecipe]);
