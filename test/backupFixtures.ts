@@ -83,9 +83,9 @@ export const SAMPLE_RECORDS = buildRecords({
 export const createPhone = async (
   records: Partial<PersonalRecords> = {},
   photoText = 'Photo at ',
-  given?: Database,
+  existingDatabase?: Database,
 ) => {
-  const database = given ?? (await openTestDatabase());
+  const database = existingDatabase ?? (await openTestDatabase());
   const files = new FakeFileStore();
   const services = {database, files, sharing: new FakeSharingService(files), catalogUrl: 'https://catalog.invalid'};
   await database.runTransaction((transaction) => writePersonalRecords(transaction, buildRecords(records)));

@@ -40,10 +40,10 @@ const runningHosts: CatalogHost[] = [];
 export const stopCatalogHosts = () => Promise.all(runningHosts.splice(0).map((host) => host.stop()));
 
 /** A fresh install and a running host. Pass `stopCatalogHosts` to `afterEach`. */
-export const createSyncFixture = async (hostFiles?: CatalogFiles, givenDatabase?: Database) => {
+export const createSyncFixture = async (hostFiles?: CatalogFiles, existingDatabase?: Database) => {
   const host = await startCatalogHost(hostFiles);
   runningHosts.push(host);
-  const database = givenDatabase ?? (await openTestDatabase());
+  const database = existingDatabase ?? (await openTestDatabase());
   const files = new FakeFileStore();
   const services = {database, files, catalogUrl: host.url};
   const progressReports: CatalogSyncProgress[] = [];
@@ -57,7 +57,7 @@ export const createSyncFixture = async (hostFiles?: CatalogFiles, givenDatabase?
     runSync: () => syncCatalog(services, recordProgress),
     runResume: () => resumeCatalogImages(services, recordProgress),
     getRequestedPaths: () => host.requests.map(({path}) => path).sort(),
-    readPicture: async (recipeId: string) => {
+    readRecipeImage: async (recipeId: string) => {
       const photoPath = (await findRecipe(database, recipeId))?.photoPath;
       return photoPath ? Buffer.from(await files.readBytes(photoPath)) : null;
     },

@@ -15,7 +15,7 @@ import {createFakeServices, type FakeServices} from './fakes/createFakeServices'
 import {openTestConnection, openTestDatabase} from './openTestDatabase';
 
 /** A Monday, at noon in every time zone. */
-export const TEST_START_DATE = new Date(2027, 0, 11, 12);
+const TEST_START_DATE = new Date(2027, 0, 11, 12);
 
 interface AppOptions {
   /** Already on the phone at launch; `null` for a fresh install. By default, Gboma dessi and Pâte blanche. */

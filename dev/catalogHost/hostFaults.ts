@@ -1,7 +1,7 @@
 import type {ServerResponse} from 'node:http';
 
-export const TRICKLE_CHUNK_COUNT = 4;
-export const TRICKLE_INTERVAL_MS = 15_000;
+export const THROTTLE_CHUNK_COUNT = 4;
+export const THROTTLE_INTERVAL_MS = 15_000;
 
 const PORTAL_PAGE = '<!doctype html><title>Wi-Fi</title><h1>Sign in to continue</h1>';
 
@@ -18,7 +18,7 @@ const sendInChunks = (response: ServerResponse, body: Buffer, chunkCount: number
   const chunkByteCount = Math.ceil(body.length / chunkCount);
   response.write(body.subarray(0, chunkByteCount));
   const sendRemainder = () => sendInChunks(response, body.subarray(chunkByteCount), chunkCount - 1);
-  const timeout = setTimeout(sendRemainder, TRICKLE_INTERVAL_MS);
+  const timeout = setTimeout(sendRemainder, THROTTLE_INTERVAL_MS);
   response.on('close', () => clearTimeout(timeout));
 };
 
@@ -33,7 +33,7 @@ export const HOST_FAULTS = {
   /** Half of the body, on a connection that stays open. */
   stallMidway: (response, body) => sendFirstHalf(response, body),
   /** The whole body, slowly. */
-  trickle: (response, body) => sendInChunks(response, body, TRICKLE_CHUNK_COUNT),
+  throttle: (response, body) => sendInChunks(response, body, THROTTLE_CHUNK_COUNT),
   /** The right length with the wrong bytes. */
   corrupt: (response, body) => response.end(Buffer.from(body).reverse()),
   /** More bytes than the file has, on a connection that stays open. */

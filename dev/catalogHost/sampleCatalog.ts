@@ -73,7 +73,7 @@ export const buildSampleCatalog = (overrides: Partial<CatalogContent> = {}): Cat
 /** A valid picture whose hash depends on `label`: decoders ignore the bytes after the RIFF chunk. */
 export const buildSampleImage = (label: string): Buffer => Buffer.concat([ONE_PIXEL_WEBP, Buffer.from(label)]);
 
-export const getImagePath = (recipeId: string): string => `images/${recipeId}.webp`;
+const getImagePath = (recipeId: string): string => `images/${recipeId}.webp`;
 
 /** The files of `catalog`, with a picture for each recipe. `imageOverrides` replaces pictures by recipe id. */
 export const buildSampleFiles = (

@@ -7,7 +7,7 @@ import {buildSampleFiles} from './sampleCatalog';
 
 const FILE_URL_PATTERN = /^\/catalog\/([^?]+)/;
 
-export interface HostRequest {
+interface HostRequest {
   /** Under `/catalog/`, such as `images/amiwo.webp`; empty for any other URL. */
   path: string;
   /** With its query. */

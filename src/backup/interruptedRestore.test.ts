@@ -75,11 +75,11 @@ it.each(listNumbers(DATABASE_WRITE_COUNT))('keeps the old state when database wr
 it.each(listNumbers(3))('keeps the old state when aborted after photo %i', async (photoNumber) => {
   const controller = new AbortController();
   await phone.pickFile(file);
-  const abortAtPhoto = () => Object.keys(oldState.photos).length + 1 + photoNumber === phone.files.paths.length;
+  const isAbortPhotoWritten = () => Object.keys(oldState.photos).length + 1 + photoNumber === phone.files.paths.length;
 
   const result = restoreBackup(phone, {
     signal: controller.signal,
-    onProgress: () => abortAtPhoto() && controller.abort(),
+    onProgress: () => isAbortPhotoWritten() && controller.abort(),
     onCommit: () => undefined,
   });
 
@@ -99,7 +99,7 @@ it('reuses the photos that a killed app left behind', async () => {
 
 describe('beside a catalog download', () => {
   /** Runs `interleavedTask` after the last photo is written, before the transaction. */
-  const restoreAround = async (interleavedTask: () => Promise<unknown>) => {
+  const restoreWithInterleavedTask = async (interleavedTask: () => Promise<unknown>) => {
     await phone.pickFile(file);
     const writeBytes = phone.files.writeBytes.bind(phone.files);
     jest
@@ -111,13 +111,13 @@ describe('beside a catalog download', () => {
   };
 
   it('writes an archived picture again when the download has deleted it as unused', async () => {
-    await restoreAround(() => deleteUnusedImages(phone));
+    await restoreWithInterleavedTask(() => deleteUnusedImages(phone));
 
     expect(await phone.readState()).toEqual(newState);
   });
 
   it('does not archive a recipe that has just arrived', async () => {
-    await restoreAround(() => importCatalog(phone.database, buildSampleCatalog()));
+    await restoreWithInterleavedTask(() => importCatalog(phone.database, buildSampleCatalog()));
 
     expect((await phone.readState()).recipes).toContainEqual(
       expect.objectContaining({id: 'gboma-dessi', archivedAt: null}),

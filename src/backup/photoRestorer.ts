@@ -38,13 +38,13 @@ export const createPhotoRestorer = ({database, files}: BackupServices, archive: 
   };
 
   /** The first name that is free or already has these bytes. */
-  const storePhoto = async (entry: ZipEntry, isCatalogPicture: boolean): Promise<string> => {
-    const directory = isCatalogPicture ? CATALOG_IMAGE_DIRECTORY : PHOTO_DIRECTORY;
+  const storePhoto = async (entry: ZipEntry, isCatalogImage: boolean): Promise<string> => {
+    const directory = isCatalogImage ? CATALOG_IMAGE_DIRECTORY : PHOTO_DIRECTORY;
     const fileName = entry.name.slice(entry.name.lastIndexOf('/') + 1);
     for (let copyNumber = 1; ; copyNumber += 1) {
       const path = `${directory}/${copyNumber === 1 ? '' : `${copyNumber}-`}${fileName}`;
       // Even when its file is gone: writing there would change the photo of a recipe on the phone.
-      if (!isCatalogPicture && reservedPaths.has(path)) {
+      if (!isCatalogImage && reservedPaths.has(path)) {
         continue;
       }
       const fingerprint = await readFileFingerprint(files, path);

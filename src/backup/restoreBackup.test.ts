@@ -20,7 +20,7 @@ const OWN_RECIPE = buildOwnRecipe({photoPath: 'photos/own.jpg'});
 const buildOwnRecipes = (ids: string[]) => ids.map((id) => buildOwnRecipe({id, name: `Recette ${id}`}));
 
 /** Restores twice, and proves that the second time changes nothing. */
-const restoreOnto = async (phoneRecords: Partial<PersonalRecords>, file: Uint8Array, photoText?: string) => {
+const restoreBackupTwice = async (phoneRecords: Partial<PersonalRecords>, file: Uint8Array, photoText?: string) => {
   const phone = await createPhone(phoneRecords, photoText);
   const report = await phone.restoreFile(file);
   const state = await phone.readState();
@@ -30,7 +30,7 @@ const restoreOnto = async (phoneRecords: Partial<PersonalRecords>, file: Uint8Ar
 };
 
 it('restores on a fresh install, with photos and an unknown unit identical', async () => {
-  const {recipes, photos, files} = await restoreOnto({}, await buildBackupFile());
+  const {recipes, photos, files} = await restoreBackupTwice({}, await buildBackupFile());
 
   expect(recipes[0]).toMatchObject({
     photoPath: 'photos/own.jpg',
@@ -43,13 +43,13 @@ it('restores on a fresh install, with photos and an unknown unit identical', asy
 it('restores more recipes than one batch', async () => {
   const ids = Array.from({length: 501}, (_, index) => `${index}`);
 
-  const {recipes} = await restoreOnto({}, await buildBackupFile({recipes: buildOwnRecipes(ids)}));
+  const {recipes} = await restoreBackupTwice({}, await buildBackupFile({recipes: buildOwnRecipes(ids)}));
 
   expect(recipes.map(({id}) => id)).toEqual(ids);
 });
 
 it('makes a restored recipe searchable', async () => {
-  const {database} = await restoreOnto({}, await buildBackupFile());
+  const {database} = await restoreBackupTwice({}, await buildBackupFile());
 
   const search = {
     query: 'mais',
@@ -92,7 +92,7 @@ describe('a copy of a catalog recipe', () => {
   const records = {recipes: [buildRecipe({name: 'Ancien nom'})], notes: [buildNote('Bon', 'gboma-dessi')]};
 
   it('is archived until the catalog replaces it', async () => {
-    const {recipes, database, readState} = await restoreOnto({}, await buildBackupFile(records));
+    const {recipes, database, readState} = await restoreBackupTwice({}, await buildBackupFile(records));
 
     await importCatalog(database, buildSampleCatalog());
 
@@ -101,7 +101,7 @@ describe('a copy of a catalog recipe', () => {
   });
 
   it('never replaces the recipe of the phone', async () => {
-    const {recipes} = await restoreOnto({recipes: [buildRecipe()]}, await buildBackupFile(records));
+    const {recipes} = await restoreBackupTwice({recipes: [buildRecipe()]}, await buildBackupFile(records));
 
     expect(recipes).toMatchObject([{name: 'Gboma dessi', archivedAt: null}]);
   });
@@ -111,7 +111,10 @@ describe('a recipe that differs', () => {
   it('is kept in both versions, each with its own photo file and note', async () => {
     const file = await buildBackupFile({recipes: [OWN_RECIPE], notes: [buildNote('Avant')]});
 
-    const result = await restoreOnto({recipes: [{...OWN_RECIPE, servings: 8}], notes: [buildNote('Après')]}, file);
+    const result = await restoreBackupTwice(
+      {recipes: [{...OWN_RECIPE, servings: 8}], notes: [buildNote('Après')]},
+      file,
+    );
 
     expect(result).toMatchObject({
       recipes: [
@@ -124,7 +127,7 @@ describe('a recipe that differs', () => {
   });
 
   it('is kept in both versions when only the photo differs, and no file is overwritten', async () => {
-    const {photos} = await restoreOnto(
+    const {photos} = await restoreBackupTwice(
       {recipes: [OWN_RECIPE]},
       await buildBackupFile({recipes: [OWN_RECIPE]}),
       'Other at ',
@@ -138,7 +141,10 @@ describe('a recipe that differs', () => {
 
   it('does not multiply when two phones exchange backups', async () => {
     const firstPhone = await createPhone({recipes: [OWN_RECIPE], notes: [buildNote('Bon')]});
-    const secondPhone = await restoreOnto({recipes: [{...OWN_RECIPE, servings: 8}]}, await firstPhone.exportFile());
+    const secondPhone = await restoreBackupTwice(
+      {recipes: [{...OWN_RECIPE, servings: 8}]},
+      await firstPhone.exportFile(),
+    );
 
     await firstPhone.restoreFile(await secondPhone.exportFile());
 
@@ -162,7 +168,7 @@ it('overwrites no unrelated file that has the name of a photo', async () => {
 it('restores a recipe without the photo that was removed from the file, and reports it', async () => {
   const file = rezipFile(await buildBackupFile(), ({'photos/own.jpg': _photo, ...entries}) => entries);
 
-  const {recipes, report} = await restoreOnto({}, file);
+  const {recipes, report} = await restoreBackupTwice({}, file);
 
   expect([recipes[0]?.photoPath, report.missingPhotoCount]).toEqual([null, 1]);
 });
@@ -172,7 +178,7 @@ it.each([
   ['the recipe saved from it', {recipes: buildOwnRecipes(['new-recipe'])}, ['new-recipe~2']],
   ['the same draft', {drafts: [buildDraft('Mo')]}, ['new-recipe']],
 ])('keeps a draft when the phone has %s', async (_description, phoneRecords, expectedIds) => {
-  const {drafts} = await restoreOnto(phoneRecords, await buildBackupFile({drafts: [buildDraft('Mo')]}));
+  const {drafts} = await restoreBackupTwice(phoneRecords, await buildBackupFile({drafts: [buildDraft('Mo')]}));
 
   expect(drafts.map(({recipeId}) => recipeId)).toEqual(expectedIds);
   expect(drafts.at(-1)?.form.name).toBe('Mo');
@@ -186,7 +192,7 @@ it.each([
 ])('%s', async (_description, phoneText, backupText, expected) => {
   const file = await buildBackupFile({recipes: [OWN_RECIPE], notes: [buildNote(backupText)]});
 
-  const {notes, report} = await restoreOnto({recipes: [OWN_RECIPE], notes: [buildNote(phoneText)]}, file);
+  const {notes, report} = await restoreBackupTwice({recipes: [OWN_RECIPE], notes: [buildNote(phoneText)]}, file);
 
   expect([notes[0]?.text, report.oversizeNotes]).toEqual([expected, []]);
 });
@@ -195,7 +201,7 @@ it('reports the text of a note that does not fit', async () => {
   const phoneNotes = [buildNote('a'.repeat(1996))];
   const file = await buildBackupFile({recipes: [OWN_RECIPE], notes: [buildNote('Bon')]});
 
-  const {notes, report} = await restoreOnto({recipes: [OWN_RECIPE], notes: phoneNotes}, file);
+  const {notes, report} = await restoreBackupTwice({recipes: [OWN_RECIPE], notes: phoneNotes}, file);
 
   expect(notes).toEqual(phoneNotes);
   expect(report.oversizeNotes).toEqual([{recipeName: 'Sauce de maman', text: 'Bon'}]);
@@ -206,7 +212,10 @@ it('fills a slot up to 3 distinct recipes, and reports the entry that it skips',
   const backupEntries = [{...buildLunchEntry('a'), id: 'other'}, buildLunchEntry('d', 2), buildLunchEntry('c', 1)];
   const file = await buildBackupFile({recipes, planEntries: backupEntries});
 
-  const result = await restoreOnto({recipes, planEntries: [buildLunchEntry('a'), buildLunchEntry('b', 1)]}, file);
+  const result = await restoreBackupTwice(
+    {recipes, planEntries: [buildLunchEntry('a'), buildLunchEntry('b', 1)]},
+    file,
+  );
 
   expect(result.planEntries).toEqual([buildLunchEntry('a'), buildLunchEntry('b', 1), buildLunchEntry('c', 2)]);
   expect(result.report.skippedPlanEntries).toEqual([{date: '2027-01-11', slot: 'lunch', recipeName: 'Recette d'}]);
@@ -224,7 +233,7 @@ it('unites shopping items, without repeating a name within a week', async () => 
   ];
   const file = await buildBackupFile({shoppingItems: [{...item, id: 'e', name: 'Savon'}, ...newItems]});
 
-  const {shoppingItems} = await restoreOnto({shoppingItems: phoneItems}, file);
+  const {shoppingItems} = await restoreBackupTwice({shoppingItems: phoneItems}, file);
 
   expect(shoppingItems).toEqual([...phoneItems, ...newItems]);
 });

@@ -6,7 +6,7 @@ const MAX_ATTEMPT_COUNT = 2;
 export const MAX_CONSECUTIVE_FAILURE_COUNT = 9;
 
 /** `failures` are those since the last success. */
-const shouldStop = (failures: CatalogSyncFailure[]): boolean =>
+const shouldStopQueue = (failures: CatalogSyncFailure[]): boolean =>
   failures.includes('storageFull') ||
   failures.includes('unexpected') ||
   failures.length >= MAX_CONSECUTIVE_FAILURE_COUNT ||
@@ -27,7 +27,7 @@ export const runDownloadQueue = async <Item>(
 
   const handleFailure = (item: Item, attemptNumber: number, failure: CatalogSyncFailure) => {
     consecutiveFailures.push(failure);
-    if (shouldStop(consecutiveFailures)) {
+    if (shouldStopQueue(consecutiveFailures)) {
       finalFailure = failure;
       controller.abort();
     } else if (failure === 'timeout' || attemptNumber === MAX_ATTEMPT_COUNT) {

@@ -1,4 +1,4 @@
-import {TRICKLE_CHUNK_COUNT, TRICKLE_INTERVAL_MS} from '../../dev/catalogHost/hostFaults';
+import {THROTTLE_CHUNK_COUNT, THROTTLE_INTERVAL_MS} from '../../dev/catalogHost/hostFaults';
 import {buildSampleCatalog, buildSampleFiles, buildSampleImage} from '../../dev/catalogHost/sampleCatalog';
 import {
   buildNumberedFiles,
@@ -90,7 +90,7 @@ describe('a failing host', () => {
   it.each(['refuse', 'disconnect', 'corrupt', 'overflow'] as const)(
     'is asked again for a picture alone after one %s fault',
     async (fault) => {
-      const {host, runSync, getRequestedPaths, readPicture} = await createSyncFixture();
+      const {host, runSync, getRequestedPaths, readRecipeImage} = await createSyncFixture();
       host.setFault(SAUCE_IMAGE_PATH, fault, 1);
 
       expect(await runSync()).toMatchObject({status: 'updated'});
@@ -101,7 +101,7 @@ describe('a failing host', () => {
         SIDE_IMAGE_PATH,
         'manifest.json',
       ]);
-      expect(await readPicture('gboma-dessi')).toEqual(buildSampleImage('gboma-dessi'));
+      expect(await readRecipeImage('gboma-dessi')).toEqual(buildSampleImage('gboma-dessi'));
     },
   );
 
@@ -161,12 +161,12 @@ describe('a slow host', () => {
 
   it('finishes a file that takes longer than the timeout but makes progress', async () => {
     const {host, runSync, files} = await createSyncFixture();
-    host.setFault('catalog.json', 'trickle');
-    advanceTimersAfterChunks(files, 'catalog.json', TRICKLE_INTERVAL_MS);
+    host.setFault('catalog.json', 'throttle');
+    advanceTimersAfterChunks(files, 'catalog.json', THROTTLE_INTERVAL_MS);
     const startTime = Date.now();
 
     expect(await runSync()).toMatchObject({status: 'updated'});
-    expect(Date.now() - startTime).toBe(TRICKLE_CHUNK_COUNT * TRICKLE_INTERVAL_MS);
+    expect(Date.now() - startTime).toBe(THROTTLE_CHUNK_COUNT * THROTTLE_INTERVAL_MS);
   });
 });
 

@@ -23,12 +23,12 @@ afterEach(stopCatalogHosts);
 
 describe('first download', () => {
   it('stores the recipes and their pictures, and leaves no temporary file', async () => {
-    const {runSync, readPicture, files} = await createSyncFixture();
+    const {runSync, readRecipeImage, files} = await createSyncFixture();
 
     const result = await runSync();
 
     expect(result).toEqual({status: 'updated', version: 1, addedCount: 2, changedCount: 0, removedCount: 0});
-    expect(await readPicture('gboma-dessi')).toEqual(buildSampleImage('gboma-dessi'));
+    expect(await readRecipeImage('gboma-dessi')).toEqual(buildSampleImage('gboma-dessi'));
     expect(files.paths).toEqual(Array(2).fill(expect.stringMatching(/^catalog\/[0-9a-f]{64}\.webp$/)));
   });
 
@@ -68,13 +68,13 @@ describe('first download', () => {
 
   it('downloads a picture that two recipes share once', async () => {
     const sharedImages = {'gboma-dessi': NEW_SAUCE_IMAGE, 'pate-blanche': NEW_SAUCE_IMAGE};
-    const {runSync, host, readPicture} = await createSyncFixture(buildSampleFiles(undefined, sharedImages));
+    const {runSync, host, readRecipeImage} = await createSyncFixture(buildSampleFiles(undefined, sharedImages));
 
     await runSync();
 
     expect(host.requests).toHaveLength(3);
-    expect(await readPicture('gboma-dessi')).toEqual(NEW_SAUCE_IMAGE);
-    expect(await readPicture('pate-blanche')).toEqual(NEW_SAUCE_IMAGE);
+    expect(await readRecipeImage('gboma-dessi')).toEqual(NEW_SAUCE_IMAGE);
+    expect(await readRecipeImage('pate-blanche')).toEqual(NEW_SAUCE_IMAGE);
   });
 
   it('reports the images phase for a catalog without pictures', async () => {
@@ -138,24 +138,24 @@ describe('update', () => {
   });
 
   it('deletes a replaced picture, and keeps that of an archived recipe', async () => {
-    const {host, runSync, readPicture, files} = await installCatalog(await createSyncFixture());
+    const {host, runSync, readRecipeImage, files} = await installCatalog(await createSyncFixture());
     host.publishFiles(VERSION_2_FILES);
 
     await runSync();
 
-    expect(await readPicture('gboma-dessi')).toEqual(NEW_SAUCE_IMAGE);
-    expect(await readPicture('pate-blanche')).toEqual(buildSampleImage('pate-blanche'));
+    expect(await readRecipeImage('gboma-dessi')).toEqual(NEW_SAUCE_IMAGE);
+    expect(await readRecipeImage('pate-blanche')).toEqual(buildSampleImage('pate-blanche'));
     expect(files.paths).toHaveLength(3);
   });
 
   it('keeps the previous picture while the new one is corrupt', async () => {
-    const {host, runSync, readPicture} = await installCatalog(await createSyncFixture());
+    const {host, runSync, readRecipeImage} = await installCatalog(await createSyncFixture());
     host.publishFiles(VERSION_2_FILES);
     host.setFault(SAUCE_IMAGE_PATH, 'corrupt');
 
     expect(await runSync()).toEqual({status: 'failed', reason: 'corrupt'});
-    expect(await readPicture('gboma-dessi')).toEqual(buildSampleImage('gboma-dessi'));
-    expect(await readPicture('moyo')).toEqual(VERSION_2_FILES.get(ADDED_IMAGE_PATH));
+    expect(await readRecipeImage('gboma-dessi')).toEqual(buildSampleImage('gboma-dessi'));
+    expect(await readRecipeImage('moyo')).toEqual(VERSION_2_FILES.get(ADDED_IMAGE_PATH));
   });
 });
 
@@ -179,32 +179,32 @@ describe('resumeCatalogImages', () => {
   it('requests only the missing picture, even when the host has a newer version', async () => {
     const fixture = await createSyncFixture();
     fixture.host.setFault(SIDE_IMAGE_PATH, 'refuse');
-    const {host, runResume, getRequestedPaths, readPicture} = await installCatalog(fixture);
+    const {host, runResume, getRequestedPaths, readRecipeImage} = await installCatalog(fixture);
     host.clearFaults();
     host.publishFiles(buildSampleFiles(buildSampleCatalog({version: 2})));
 
     expect(await runResume()).toEqual({status: 'upToDate'});
     expect(getRequestedPaths()).toEqual([SIDE_IMAGE_PATH]);
-    expect(await readPicture('pate-blanche')).toEqual(buildSampleImage('pate-blanche'));
+    expect(await readRecipeImage('pate-blanche')).toEqual(buildSampleImage('pate-blanche'));
   });
 
   it('downloads a picture again when its file is gone', async () => {
-    const {files, runResume, readPicture} = await installCatalog(await createSyncFixture());
+    const {files, runResume, readRecipeImage} = await installCatalog(await createSyncFixture());
     await files.deleteDirectory('catalog');
 
     await runResume();
 
-    expect(await readPicture('gboma-dessi')).toEqual(buildSampleImage('gboma-dessi'));
+    expect(await readRecipeImage('gboma-dessi')).toEqual(buildSampleImage('gboma-dessi'));
   });
 
   it('replaces the partial file of an interrupted move', async () => {
-    const {database, files, runResume, readPicture} = await installCatalog(await createSyncFixture());
+    const {database, files, runResume, readRecipeImage} = await installCatalog(await createSyncFixture());
     const recipe = await findRecipe(database, 'gboma-dessi');
     await files.writeBytes(recipe?.photoPath ?? '', new Uint8Array(3));
     await database.run('UPDATE recipes SET photoPath = NULL');
 
     await runResume();
 
-    expect(await readPicture('gboma-dessi')).toEqual(buildSampleImage('gboma-dessi'));
+    expect(await readRecipeImage('gboma-dessi')).toEqual(buildSampleImage('gboma-dessi'));
   });
 });

@@ -155,14 +155,14 @@ describe('downloadFile', () => {
   const FILE_URL = 'https://catalog.invalid/catalog/manifest.json';
   const {signal} = new AbortController();
 
-  const answerWithChunks = (status: number, chunkTexts: string[]) => {
+  const mockChunkedResponse = (status: number, chunkTexts: string[]) => {
     const chunks = chunkTexts.map((text) => new TextEncoder().encode(text)).values();
     const body = {getReader: () => ({read: () => Promise.resolve(chunks.next())})};
     jest.mocked(fetch).mockResolvedValue({ok: status === 200, status, body} as Awaited<ReturnType<typeof fetch>>);
   };
 
   it('passes the signal, and uses neither cookies nor the HTTP cache', async () => {
-    answerWithChunks(200, []);
+    mockChunkedResponse(200, []);
 
     await files.downloadFile(FILE_URL, 'temporary/a', {signal, onProgress: jest.fn()});
 
@@ -175,7 +175,7 @@ describe('downloadFile', () => {
 
   it('replaces a partial file with the whole body', async () => {
     await files.writeBytes('temporary/a', ABC_BYTES);
-    answerWithChunks(200, ['ga', 'ri']);
+    mockChunkedResponse(200, ['ga', 'ri']);
 
     await files.downloadFile(FILE_URL, 'temporary/a', {signal, onProgress: jest.fn()});
 
@@ -184,7 +184,7 @@ describe('downloadFile', () => {
 
   it('reports the byte count received so far', async () => {
     const onProgress = jest.fn();
-    answerWithChunks(200, ['gbo', 'ma']);
+    mockChunkedResponse(200, ['gbo', 'ma']);
 
     await files.downloadFile(FILE_URL, 'temporary/a', {signal, onProgress});
 
@@ -192,7 +192,7 @@ describe('downloadFile', () => {
   });
 
   it('rejects when the host refuses', async () => {
-    answerWithChunks(503, ['Service unavailable']);
+    mockChunkedResponse(503, ['Service unavailable']);
 
     await expect(files.downloadFile(FILE_URL, 'temporary/a', {signal, onProgress: jest.fn()})).rejects.toThrow('503');
   });

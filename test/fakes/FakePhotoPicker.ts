@@ -2,7 +2,6 @@ import type {FileStore} from '../../src/device/fileStore';
 import type {PhotoOrigin, PhotoPicker, PhotoPickResult} from '../../src/device/photoPicker';
 
 export class FakePhotoPicker implements PhotoPicker {
-  readonly requestedOrigins: PhotoOrigin[] = [];
   /** An `Error` makes `pickPhoto` reject. */
   nextResult: PhotoPickResult | Error = 'picked';
   /** JPEG's start and end markers. */
@@ -12,8 +11,7 @@ export class FakePhotoPicker implements PhotoPicker {
 
   constructor(private readonly files: FileStore) {}
 
-  async pickPhoto(origin: PhotoOrigin, destinationPath: string) {
-    this.requestedOrigins.push(origin);
+  async pickPhoto(_origin: PhotoOrigin, destinationPath: string) {
     const result = this.nextResult;
     if (result instanceof Error) throw result;
     if (result === 'picked') await this.files.writeBytes(destinationPath, this.photoBytes);

@@ -16,7 +16,7 @@ export interface MergeReport {
   oversizeNotes: {recipeName: string; text: string}[];
 }
 
-const excludeStored = <Row>(backupRows: Row[], phoneRows: Row[], getKey: (row: Row) => string): Row[] => {
+const excludeStoredRows = <Row>(backupRows: Row[], phoneRows: Row[], getKey: (row: Row) => string): Row[] => {
   const storedKeys = new Set(phoneRows.map(getKey));
   return backupRows.filter((row) => !storedKeys.has(getKey(row)));
 };
@@ -42,14 +42,14 @@ export const mergeBackup = (
     drafts,
     notes,
     planEntries,
-    favorites: excludeStored(backup.favorites.map(remapRecipeId), phone.favorites, ({recipeId}) => recipeId),
-    shoppingItems: excludeStored(
-      excludeStored(backup.shoppingItems, phone.shoppingItems, ({id}) => id),
+    favorites: excludeStoredRows(backup.favorites.map(remapRecipeId), phone.favorites, ({recipeId}) => recipeId),
+    shoppingItems: excludeStoredRows(
+      excludeStoredRows(backup.shoppingItems, phone.shoppingItems, ({id}) => id),
       phone.shoppingItems,
       // A name made of emoji normalizes to nothing.
       ({weekStart, name}) => `${weekStart} ${normalizeText(name) || name}`,
     ),
-    shoppingChecks: excludeStored(
+    shoppingChecks: excludeStoredRows(
       backup.shoppingChecks,
       phone.shoppingChecks,
       ({weekStart, lineKey}) => `${weekStart} ${lineKey}`,

@@ -10,14 +10,14 @@ const FORM = buildRecipeForm({...RECIPE, totalMin: 40}, 'fr');
 const parseForm = (overrides: Partial<RecipeForm>) =>
   parseRecipeForm({recipeId: RECIPE.id, photoPath: null, updatedAt: RECIPE.updatedAt, form: {...FORM, ...overrides}});
 
-const withIngredient = (quantity: string, unit = '', name = 'riz') => ({
+const buildIngredientOverrides = (quantity: string, unit = '', name = 'riz') => ({
   ingredients: [{id: 'row', quantity, unit, name}],
 });
-const withStep = (text: string, timerMin = '') => ({steps: [{id: 'row', text, timerMin}]});
-const withIngredientCount = (length: number) => ({
+const buildStepOverrides = (text: string, timerMin = '') => ({steps: [{id: 'row', text, timerMin}]});
+const buildIngredientCountOverrides = (length: number) => ({
   ingredients: Array.from({length}, (_, index) => ({...buildBlankIngredientRow(`${index}`), name: 'sel'})),
 });
-const withStepCount = (length: number) => ({
+const buildStepCountOverrides = (length: number) => ({
   steps: Array.from({length}, (_, index) => ({...buildBlankStepRow(`${index}`), text: 'Remuer.'})),
 });
 
@@ -47,22 +47,34 @@ describe('parseRecipeForm', () => {
     ['blank times as 0', {prepMin: '', cookMin: ' '}, {prepMin: 0, cookMin: 0}],
     ['the longest time', {prepMin: '1440'}, {prepMin: 1440}],
     ['blank optional fields as null', {region: ' ', description: '\n'}, {region: null, description: null}],
-    ['thousands of grams', withIngredient('1,000', 'g'), {ingredients: [{quantity: 1000, unit: 'g'}]}],
-    ['a spelled-out unit', withIngredient('1', 'cuillère à soupe'), {ingredients: [{unit: 'tbsp'}]}],
+    ['thousands of grams', buildIngredientOverrides('1,000', 'g'), {ingredients: [{quantity: 1000, unit: 'g'}]}],
+    ['a spelled-out unit', buildIngredientOverrides('1', 'cuillère à soupe'), {ingredients: [{unit: 'tbsp'}]}],
     [
       'a whole line in the name field',
-      withIngredient('', '', '2 cups flour'),
+      buildIngredientOverrides('', '', '2 cups flour'),
       {ingredients: [{quantity: 2, unit: 'cup', name: 'flour'}]},
     ],
-    ['a number that describes the name', withIngredient('', '', 'farine type 55'), {ingredients: [{quantity: null}]}],
-    ['a unit in the quantity field', withIngredient('500g'), {ingredients: [{quantity: 500, unit: 'g', name: 'riz'}]}],
-    ['a unit in both fields', withIngredient('1,5 kg', 'kilos'), {ingredients: [{quantity: 1.5, unit: 'kg'}]}],
-    ['a price', withIngredient('1.000', 'f'), {ingredients: [{quantity: 1000, unit: 'FCFA'}]}],
-    ['a cleared timer as none', withStep('Mijoter.', ''), {steps: [{timerMin: null}]}],
-    ['two lines as one step', withStep('Laver.\r\nCouper.'), {steps: [{text: 'Laver.\nCouper.'}]}],
+    [
+      'a number that describes the name',
+      buildIngredientOverrides('', '', 'farine type 55'),
+      {ingredients: [{quantity: null}]},
+    ],
+    [
+      'a unit in the quantity field',
+      buildIngredientOverrides('500g'),
+      {ingredients: [{quantity: 500, unit: 'g', name: 'riz'}]},
+    ],
+    [
+      'a unit in both fields',
+      buildIngredientOverrides('1,5 kg', 'kilos'),
+      {ingredients: [{quantity: 1.5, unit: 'kg'}]},
+    ],
+    ['a price', buildIngredientOverrides('1.000', 'f'), {ingredients: [{quantity: 1000, unit: 'FCFA'}]}],
+    ['a cleared timer as none', buildStepOverrides('Mijoter.', ''), {steps: [{timerMin: null}]}],
+    ['two lines as one step', buildStepOverrides('Laver.\r\nCouper.'), {steps: [{text: 'Laver.\nCouper.'}]}],
     ['no blank row', {steps: [buildBlankStepRow('blank'), ...FORM.steps]}, {steps: RECIPE.steps}],
     ['a recipe with a link as imported', {originUrl: 'https://example.org/r/1'}, {source: 'imported'}],
-    ['100 ingredients', withIngredientCount(100), {ingredients: expect.objectContaining({length: 100})}],
+    ['100 ingredients', buildIngredientCountOverrides(100), {ingredients: expect.objectContaining({length: 100})}],
   ])('saves %s', (_title, overrides, recipe) => {
     expect(parseForm(overrides)).toMatchObject({status: 'valid', recipe});
   });
@@ -86,18 +98,18 @@ describe('parseRecipeForm', () => {
     ['cookMin', 'cookMinRange', {cookMin: '1,5'}],
     ['servings', 'servingsRange', {servings: ''}],
     ['servings', 'servingsRange', {servings: '21'}],
-    ['ingredients', 'noIngredient', withIngredient(' ', '', '')],
-    ['ingredients', 'tooManyIngredients', withIngredientCount(101)],
-    ['row.quantity', 'notANumber', withIngredient('beaucoup')],
-    ['row.quantity', 'notANumber', withIngredient('500g', 'kg')],
-    ['row.quantity', 'reversedRange', withIngredient('3-2')],
-    ['row.name', 'noIngredientName', withIngredient('2', '', ' ')],
+    ['ingredients', 'noIngredient', buildIngredientOverrides(' ', '', '')],
+    ['ingredients', 'tooManyIngredients', buildIngredientCountOverrides(101)],
+    ['row.quantity', 'notANumber', buildIngredientOverrides('beaucoup')],
+    ['row.quantity', 'notANumber', buildIngredientOverrides('500g', 'kg')],
+    ['row.quantity', 'reversedRange', buildIngredientOverrides('3-2')],
+    ['row.name', 'noIngredientName', buildIngredientOverrides('2', '', ' ')],
     ['steps', 'noStep', {steps: []}],
-    ['steps', 'tooManySteps', withStepCount(101)],
-    ['row.text', 'noStepText', withStep('', '10')],
-    ['row.text', 'stepTooLong', withStep('a'.repeat(2001))],
-    ['row.timerMin', 'timerRange', withStep('Mijoter.', '0')],
-    ['row.timerMin', 'timerRange', withStep('Mijoter.', '601')],
+    ['steps', 'tooManySteps', buildStepCountOverrides(101)],
+    ['row.text', 'noStepText', buildStepOverrides('', '10')],
+    ['row.text', 'stepTooLong', buildStepOverrides('a'.repeat(2001))],
+    ['row.timerMin', 'timerRange', buildStepOverrides('Mijoter.', '0')],
+    ['row.timerMin', 'timerRange', buildStepOverrides('Mijoter.', '601')],
   ])('refuses %s with %s (case %#)', (fieldKey, reason, overrides) => {
     expect(parseForm(overrides)).toMatchObject({status: 'invalid', errors: [{fieldKey, reason}]});
   });

@@ -61,7 +61,7 @@ const isSubheading = ({text, marker, isEmphasized}: TextLine): boolean =>
 const isQuestion = ({text, marker}: TextLine): boolean =>
   marker !== 'bullet' && removeTrailingSymbols(text).endsWith('?') && !startsWithInstruction(text);
 
-const isAside = (line: TextLine): boolean =>
+const isDescriptionLine = (line: TextLine): boolean =>
   line.marker !== 'number' &&
   (isClosing(line.text) ||
     isNoise(line.text) ||
@@ -79,7 +79,7 @@ const isShortStep = ({text, isAfterBlankLine}: TextLine): boolean =>
   !hasQuantity(text) &&
   (containsInstruction(text) || (isAfterBlankLine && countWords(text) > MAX_BARE_INGREDIENT_WORD_COUNT));
 
-const looksLikeIngredient = (line: TextLine): boolean =>
+const isProbableIngredient = (line: TextLine): boolean =>
   !isGreeting(line.text) &&
   !isSentence(line) &&
   (/^(?:une?|an?) /i.test(line.text) && line.marker === null
@@ -94,14 +94,14 @@ const inferSection = (line: TextLine, section: Section, lookahead: Lookahead): S
   }
   const isInstruction = startsWithInstruction(line.text);
   if (!lookahead.hasStepsHeading && !line.isInline) {
-    const isListedStep = line.marker === 'number' && !looksLikeIngredient(line);
+    const isListedStep = line.marker === 'number' && !isProbableIngredient(line);
     const isProseStep =
       section === 'ingredients' && line.marker !== 'bullet' && (isSentence(line) || isShortStep(line));
     if (isInstruction || isListedStep || isProseStep) {
       return 'steps';
     }
   }
-  return section === 'introduction' && !isInstruction && looksLikeIngredient(line) ? 'ingredients' : section;
+  return section === 'introduction' && !isInstruction && isProbableIngredient(line) ? 'ingredients' : section;
 };
 
 /** The figures of a line that states servings or times, rather than an ingredient or a step that mentions them. */
@@ -144,7 +144,7 @@ export const classifyLines = (lines: TextLine[]): ClassifiedLines => {
     if (line.text === '' || (figureLine && !figureLine.hasMore && !isRepeated)) {
       return;
     }
-    if (section === 'notes' || figureLine || isAside(line)) {
+    if (section === 'notes' || figureLine || isDescriptionLine(line)) {
       result.descriptionLines.push(line.text);
       return;
     }

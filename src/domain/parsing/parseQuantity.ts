@@ -3,7 +3,7 @@ import {parseUnit} from './parseUnit';
 import {readRange, type NumberToken, type RangeToken} from './readNumber';
 import {PRICE_UNIT} from './unitVocabulary';
 
-export const MAX_QUANTITY = 100_000;
+const MAX_QUANTITY = 100_000;
 
 export type QuantityError = 'notANumber' | 'notPositive' | 'tooLarge' | 'reversedRange';
 

@@ -6,11 +6,11 @@ import {startOfISOWeek} from 'date-fns/startOfISOWeek';
 // A date is a local `YYYY-MM-DD` string, so dates compare as strings. Read one with parseISO: the Date constructor
 // takes it for midnight UTC, which is the day before in the Americas.
 
-export const DAYS_PER_WEEK = 7;
+const DAYS_PER_WEEK = 7;
 
 export const toLocalDate = (instant: Date): string => formatISO(instant, {representation: 'date'});
 
-export const shiftDate = (date: string, dayCount: number): string => toLocalDate(addDays(parseISO(date), dayCount));
+const shiftDate = (date: string, dayCount: number): string => toLocalDate(addDays(parseISO(date), dayCount));
 
 export const shiftWeek = (date: string, weekCount: number): string => shiftDate(date, weekCount * DAYS_PER_WEEK);
 

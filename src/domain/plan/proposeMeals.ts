@@ -102,7 +102,7 @@ const createSideFinder = (candidates: Candidate[]): ((main: Candidate) => Candid
 };
 
 /** Applies to a main course and to its side dish alike. */
-const isQuickEnough = (dish: Candidate, {moment, isTimeLimited}: OpenSlot): boolean =>
+const isWithinTimeLimit = (dish: Candidate, {moment, isTimeLimited}: OpenSlot): boolean =>
   moment === 'quickDinner'
     ? matchesMoment({...dish, course: 'main'}, moment)
     : !isTimeLimited || dish.totalMin <= TIME_LIMIT_MINUTES;
@@ -123,7 +123,7 @@ const drawProposal = (
 ): Proposal | null => {
   const listSides = createSideFinder(context.candidates);
   const sameDayIds = listSameDayIds(openSlot, weekProposals, context.entries);
-  const isSideSuitable = (side: Candidate) => isQuickEnough(side, openSlot) && !sameDayIds.includes(side.id);
+  const isSideSuitable = (side: Candidate) => isWithinTimeLimit(side, openSlot) && !sameDayIds.includes(side.id);
   const hasSuitableSides = (candidate: Candidate) => {
     const sides = listSides(candidate);
     return sides.length === 0 || sides.some(isSideSuitable);
@@ -133,7 +133,7 @@ const drawProposal = (
     ...weekProposals.map(({main}) => main.id),
   ]);
   const unused = context.candidates.filter(({id, course}) => course === 'main' && !usedIds.has(id));
-  const matching = unused.filter((dish) => matchesMoment(dish, openSlot.moment) && isQuickEnough(dish, openSlot));
+  const matching = unused.filter((dish) => matchesMoment(dish, openSlot.moment) && isWithinTimeLimit(dish, openSlot));
   // A small collection has no dish for some moments; any main course is then better than none.
   const pools = [matching.filter(hasSuitableSides), matching, unused];
   const main = drawCandidate(
@@ -144,7 +144,7 @@ const drawProposal = (
     return null;
   }
   const sides = listSides(main);
-  const quickSides = sides.filter((dish) => isQuickEnough(dish, openSlot));
+  const quickSides = sides.filter((dish) => isWithinTimeLimit(dish, openSlot));
   const side = drawCandidate([sides.filter(isSideSuitable), quickSides, sides], context);
   return {...openSlot, main, side, rejectedIds, isDropped: false};
 };

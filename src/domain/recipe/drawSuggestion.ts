@@ -4,8 +4,10 @@ type Candidate = Pick<RecipeSummary, 'id' | 'photoPath' | 'totalMin'>;
 
 const SAME_DAY_MAX_MINUTES = 180;
 
-const preferMatching = (candidates: Candidate[], isPreferred: (candidate: Candidate) => boolean): Candidate[] =>
-  candidates.some(isPreferred) ? candidates.filter(isPreferred) : candidates;
+const selectPreferredCandidates = (
+  candidates: Candidate[],
+  isPreferred: (candidate: Candidate) => boolean,
+): Candidate[] => (candidates.some(isPreferred) ? candidates.filter(isPreferred) : candidates);
 
 /**
  * Draws a recipe that is not in `drawnIds` and returns the new list, which ends with it. Once the pool is used up
@@ -13,15 +15,15 @@ const preferMatching = (candidates: Candidate[], isPreferred: (candidate: Candid
  */
 export const drawSuggestion = (pool: Candidate[], drawnIds: string[], randomValue: number): string[] => {
   const undrawn = pool.filter(({id}) => !drawnIds.includes(id));
-  const isPoolUsedUp = undrawn.length === 0;
-  const candidates = isPoolUsedUp ? pool.filter(({id}) => id !== drawnIds.at(-1)) : undrawn;
+  const isPoolExhausted = undrawn.length === 0;
+  const candidates = isPoolExhausted ? pool.filter(({id}) => id !== drawnIds.at(-1)) : undrawn;
   // While pictures are still downloading, the card shows the dishes that have theirs.
-  const withPicture = preferMatching(candidates, ({photoPath}) => photoPath !== null);
-  // A dish that soaks or marinates for hours is no answer to "now", so those come last.
-  const preferred = preferMatching(withPicture, ({totalMin}) => totalMin <= SAME_DAY_MAX_MINUTES);
+  const candidatesWithImage = selectPreferredCandidates(candidates, ({photoPath}) => photoPath !== null);
+  // A dish that soaks or marinates for hours cannot be served today, so it is drawn last.
+  const preferred = selectPreferredCandidates(candidatesWithImage, ({totalMin}) => totalMin <= SAME_DAY_MAX_MINUTES);
   const drawn = preferred[Math.floor(randomValue * preferred.length)];
   if (!drawn) {
     return drawnIds;
   }
-  return isPoolUsedUp ? [drawn.id] : [...drawnIds, drawn.id];
+  return isPoolExhausted ? [drawn.id] : [...drawnIds, drawn.id];
 };

@@ -1,5 +1,5 @@
 export const RECIPE_SOURCES = ['catalog', 'user', 'imported'] as const;
-export type RecipeSourceKind = (typeof RECIPE_SOURCES)[number];
+type RecipeSourceKind = (typeof RECIPE_SOURCES)[number];
 
 export const HOME_CATEGORIES = ['sauce', 'grill', 'festive', 'everyday'] as const;
 export const CATEGORIES = [...HOME_CATEGORIES, 'other'] as const;

@@ -29,7 +29,7 @@ const buildVocabulary = (names: string[]): Map<string, string> => {
   return vocabulary;
 };
 
-const keepNearest = (spellings: Spelling[]): Spelling[] =>
+const selectNearestSpellings = (spellings: Spelling[]): Spelling[] =>
   spellings.sort((first, second) => first.distance - second.distance).slice(0, MAX_RESPELLING_COUNT);
 
 const listTokenSpellings = (token: string, vocabulary: Map<string, string>): Spelling[] => {
@@ -50,7 +50,7 @@ const listTokenSpellings = (token: string, vocabulary: Map<string, string>): Spe
     .filter(({distance, isSameInitial}) => distance <= (isSameInitial ? maxDistance : 1));
   const patterns = getSubstringPatterns(typedWord);
   const isKnown = [...vocabulary.keys()].some((word) => matchesPatterns(toSearchText(word), patterns));
-  return keepNearest(isKnown || corrections.length === 0 ? [unchanged, ...corrections] : corrections);
+  return selectNearestSpellings(isKnown || corrections.length === 0 ? [unchanged, ...corrections] : corrections);
 };
 
 /** Other spellings of each of `queries` made of the words of `names`, nearest first; equally near ones follow `names`. */
@@ -60,7 +60,7 @@ export const listRespellings = (queries: string[], names: string[]): string[] =>
     let respellings: Spelling[] = [{text: '', distance: 0}];
     for (const token of splitAtWords(query.trim())) {
       const tokenSpellings = listTokenSpellings(token, vocabulary);
-      respellings = keepNearest(
+      respellings = selectNearestSpellings(
         respellings.flatMap((head) =>
           tokenSpellings.map(({text, distance}) => ({text: head.text + text, distance: head.distance + distance})),
         ),

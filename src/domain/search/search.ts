@@ -8,11 +8,11 @@ export type SortOrder = (typeof SORT_ORDERS)[number];
 
 /** `mine` is the user's own and imported recipes. */
 export const SOURCE_FILTERS = ['catalog', 'mine'] as const;
-export type SourceFilter = (typeof SOURCE_FILTERS)[number];
+type SourceFilter = (typeof SOURCE_FILTERS)[number];
 
 /** The values of `maxTotalMin` that the filter sheet offers. */
 export const MAX_TOTAL_MIN_OPTIONS = [30, 45, 60, 120] as const;
-export type MaxTotalMinOption = (typeof MAX_TOTAL_MIN_OPTIONS)[number];
+type MaxTotalMinOption = (typeof MAX_TOTAL_MIN_OPTIONS)[number];
 
 /** Filters combine with AND, and the values of one filter with OR. An empty array is no filter. */
 export interface SearchFilters {

@@ -48,8 +48,8 @@ export interface ShoppingSection {
   lines: ShoppingLine[];
 }
 
-/** A check lapses when the line asks for more than it did when it was checked. */
-const isCovered = (totals: Totals, checkedTotals: Totals | undefined): boolean =>
+/** False once any of `totals` exceeds its value in `checkedTotals`, which unchecks the line. */
+const isWithinCheckedTotals = (totals: Totals, checkedTotals: Totals | undefined): boolean =>
   checkedTotals !== undefined &&
   Object.entries(totals).every(([groupKey, total]) => total <= (checkedTotals[groupKey] ?? 0));
 
@@ -64,7 +64,7 @@ export const buildShoppingSections = (
     amounts.map((amount) => formatAmount(amount, language)).join(' + ');
   const toPlanLine = ({key, name, amounts, totals, recipeNames}: MergedLine): ShoppingLine => {
     const checkedTotals = checkedTotalsByKey.get(key);
-    const isChecked = isCovered(totals, checkedTotals);
+    const isChecked = isWithinCheckedTotals(totals, checkedTotals);
     const parts = checkedTotals && !isChecked ? splitAmounts(amounts, checkedTotals) : null;
     return {
       key,
