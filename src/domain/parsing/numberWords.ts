@@ -26,21 +26,19 @@ export const NUMBER_WORD = buildAlternation(...WORD_VALUES.keys());
 
 const ONES = buildAlternation(FRENCH_ONES, 'une', ENGLISH_ONES);
 const TEENS = buildAlternation('dix[_-](?:sept|huit|neuf)', FRENCH_TEENS);
-const BELOW_HUNDRED = `${buildAlternation(
+export const BELOW_HUNDRED = `${buildAlternation(
   `(?:soixante|quatre[_-]vingts?)[_-](?:et[_-])?${TEENS}\\b ${TEENS}`,
   `${buildAlternation('quatre[_-]vingts?', FRENCH_TENS, ENGLISH_TENS)}(?:[_-](?:et[_-])?${ONES}\\b)?`,
   NUMBER_WORD,
 )}\\b`;
 
+// A "mille-feuille" is a pastry.
+const MULTIPLIER = '(?:cents?|hundred|mille(?![ -](?:feuille|trou))|thousand)\\b';
 // Folded, the "à" of "cent à deux cents" would read as the article "a".
-const buildMultiple = (multiplier: string, lowerNumber: string) =>
-  `(?:(?:(?:\\d{1,2}|${lowerNumber})[ -])?${multiplier}\\b(?:[ -](?:and )?(?!an?\\b)${lowerNumber})?|${lowerNumber})`;
+const AFTER_MULTIPLIER = `(?:[ -](?:and )?(?!an?\\b)(?:${MULTIPLIER}|${BELOW_HUNDRED})){0,4}`;
 
-/** A whole number in words: "quatre-vingt-dix", "two hundred and fifty". A "mille-feuille" is a pastry. */
-export const SPELLED_NUMBER = buildMultiple(
-  '(?:mille(?![ -](?:feuille|trou))|thousand)',
-  buildMultiple('(?:cents?|hundred)', BELOW_HUNDRED),
-);
+/** A whole number in words: "quatre-vingt-dix", "two hundred and fifty". */
+export const SPELLED_NUMBER = `(?:(?:(?:\\d{1,2}|${BELOW_HUNDRED})[ -])?${MULTIPLIER}${AFTER_MULTIPLIER}|${BELOW_HUNDRED})`;
 
 /** The value of digits, or of a match of `SPELLED_NUMBER`. */
 export const evaluateCount = (text = '1'): number => {

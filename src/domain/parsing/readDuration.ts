@@ -1,6 +1,6 @@
 import {TIMER_MINUTES_RANGE} from '../recipe/recipeLimits';
 import {foldText} from './cleanText';
-import {evaluateCount, SPELLED_NUMBER} from './numberWords';
+import {BELOW_HUNDRED, evaluateCount} from './numberWords';
 import {NUMBER_START, readNumber, readRangeEnd, rewriteSlashRange} from './readNumber';
 
 export interface DurationToken {
@@ -17,7 +17,7 @@ const HOUR_FRACTIONS: [RegExp, number][] = [
   [/^ ?(?:(?:et )?trois quarts|3\/4|¾)/, 45],
 ];
 const MINUTES_AFTER_HOURS = new RegExp(
-  `^(?:,? ?(?:et |and )?(\\d\\d?|${SPELLED_NUMBER}) ?(?:minutes?|mins?|mns?|m)\\b| ?(\\d\\d|${SPELLED_NUMBER})(?![\\d°]| °))`,
+  `^(?:,? ?(?:et |and )?(\\d\\d?|${BELOW_HUNDRED}) ?(?:minutes?|mins?|mns?|m)\\b| ?(\\d\\d|${BELOW_HUNDRED})(?![\\d°]| °))`,
 );
 const NUMBER_STARTS = new RegExp(NUMBER_START, 'g');
 /** Intervals and clock times are not something to count down. */
