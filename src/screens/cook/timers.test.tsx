@@ -1,47 +1,17 @@
 import {act, screen} from '@testing-library/react-native';
-import {Vibration} from 'react-native';
-import {
-  advanceTime,
-  doublePressButton,
-  openRecipe,
-  pressButton,
-  setAppState,
-  settleApp,
-} from '../../../test/appActions';
-import {FakeNotificationScheduler} from '../../../test/fakes/FakeNotificationScheduler';
+import {doublePressButton, openRecipe, pressButton, setAppState, settleApp} from '../../../test/appActions';
 import {renderApp} from '../../../test/renderApp';
+import {
+  advanceMinutes,
+  MINUTE_MS,
+  openTimedStep,
+  shiftClockByMinutes,
+  START_TIMER,
+  startTimer,
+  startTimerWithoutPermission,
+} from '../../../test/timerActions';
 
-const MINUTE_MS = 60_000;
-const START_TIMER = 'Start timer · 10 min';
 const RUNNING_TIMER = 'Timer running: Gboma dessi, step 2';
-const ALERT_TITLE = 'Time is up';
-
-const openTimedStep = async (options?: Parameters<typeof renderApp>[0]) => {
-  const app = await renderApp(options);
-  await openRecipe('Gboma dessi');
-  await pressButton('Start cooking');
-  await pressButton('Next');
-  return app;
-};
-
-const startTimer = async (options?: Parameters<typeof renderApp>[0]) => {
-  const app = await openTimedStep(options);
-  await pressButton(START_TIMER);
-  return app;
-};
-
-const startTimerWithoutPermission = () => {
-  const notifications = new FakeNotificationScheduler();
-  notifications.permissionAnswer = 'denied';
-  return startTimer({services: {notifications}});
-};
-
-const advanceMinutes = async (minutes: number) => {
-  await advanceTime(minutes * MINUTE_MS);
-  await settleApp();
-};
-
-const shiftClockByMinutes = (minutes: number) => jest.setSystemTime(Date.now() + minutes * MINUTE_MS);
 
 describe('a timer', () => {
   it('asks for no permission before it starts', async () => {
@@ -149,92 +119,6 @@ describe('a timer', () => {
     await setAppState('active');
 
     expect(notifications.scheduled).toHaveLength(1);
-  });
-});
-
-describe('a timer that ends', () => {
-  it('shows, vibrates and speaks on another screen, even without permission', async () => {
-    const vibrate = jest.spyOn(Vibration, 'vibrate').mockClear();
-    const {speech} = await startTimerWithoutPermission();
-    await pressButton('Close');
-
-    await advanceMinutes(10);
-
-    expect(screen.getByRole('heading', {name: ALERT_TITLE})).toBeOnTheScreen();
-    expect(vibrate).toHaveBeenCalledTimes(1);
-    expect(speech.spokenTexts).toEqual(['Time is up. Gboma dessi, step 2']);
-  });
-
-  it('while the app is closed shows as done, silently', async () => {
-    const {restartApp, speech} = await startTimer();
-
-    await restartApp(() => shiftClockByMinutes(60));
-
-    expect(screen.getByRole('heading', {name: ALERT_TITLE})).toBeOnTheScreen();
-    expect(speech.spokenTexts).toEqual([]);
-  });
-
-  it('in the background keeps its notification on display', async () => {
-    const {notifications} = await startTimer();
-    await setAppState('background');
-
-    await advanceMinutes(10);
-
-    expect(await notifications.listIds()).toHaveLength(1);
-  });
-
-  it('in the background loses its notification on return to the foreground', async () => {
-    const {notifications} = await startTimer();
-    await setAppState('background');
-    shiftClockByMinutes(11);
-    expect(await notifications.listIds()).toHaveLength(1);
-
-    await setAppState('active');
-
-    expect(await notifications.listIds()).toEqual([]);
-  });
-
-  it('in the foreground keeps its notification, which plays the sound', async () => {
-    const {notifications} = await startTimer();
-
-    await advanceMinutes(10);
-
-    expect(await notifications.listIds()).toHaveLength(1);
-  });
-
-  it('can be started again once dismissed', async () => {
-    await startTimer();
-    await advanceMinutes(10);
-
-    await pressButton('Got it');
-
-    expect(screen.getByRole('button', {name: START_TIMER})).toBeOnTheScreen();
-  });
-
-  it('does not block the app when dismissing it fails', async () => {
-    const {failDatabaseWrites} = await startTimer();
-    await advanceMinutes(10);
-    failDatabaseWrites();
-
-    await pressButton('Got it');
-
-    expect(screen.queryByRole('heading', {name: ALERT_TITLE})).toBeNull();
-  });
-
-  it('does not block the app when dismissing it and a second timer both fail', async () => {
-    const {failDatabaseWrites} = await startTimer();
-    await pressButton('Close');
-    await openRecipe('Pâte blanche');
-    await pressButton('Start cooking');
-    await pressButton('Next');
-    await pressButton('Start timer · 15 min');
-    await advanceMinutes(15);
-    failDatabaseWrites();
-
-    await pressButton('Got it');
-    await pressButton('Got it');
-
-    expect(screen.queryByRole('heading', {name: ALERT_TITLE})).toBeNull();
   });
 });
 
