@@ -1,5 +1,5 @@
 import {parseArgs} from 'node:util';
-import {getErrorMessage} from '../../src/domain/errors/storageErrors';
+import {getErrorMessage} from '../../src/domain/errors/errorMessages';
 import {buildCatalog, writeCatalogFiles} from './buildCatalog';
 import {getTotalByteCount} from './catalogFiles';
 

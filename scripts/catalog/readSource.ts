@@ -2,7 +2,7 @@ import {readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 import {parse as parseYaml} from 'yaml';
 import * as z from 'zod';
-import {getErrorMessage} from '../../src/domain/errors/storageErrors';
+import {getErrorMessage} from '../../src/domain/errors/errorMessages';
 import {assertNoIssues, GLOSSARY_FILE, SETTINGS_FILE, type SourceIssue} from './sourceIssues';
 import {glossarySourceSchema, recipeSourceSchema, settingsSourceSchema, type CatalogSource} from './sourceSchemas';
 

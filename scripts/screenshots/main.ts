@@ -1,6 +1,6 @@
 import {availableParallelism} from 'node:os';
 import {parseArgs} from 'node:util';
-import {getErrorMessage} from '../../src/domain/errors/storageErrors';
+import {getErrorMessage} from '../../src/domain/errors/errorMessages';
 import {LANGUAGES} from '../../src/domain/language/language';
 import {exportPreview} from '../../test/browser/exportPreview';
 import {OUTPUT_DIRECTORY, runScenario, type ScenarioRun} from './runScenario';

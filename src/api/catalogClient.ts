@@ -2,7 +2,7 @@ import {TEMPORARY_DIRECTORY, type FileStore} from '../device/fileStore';
 import {CatalogError, type CatalogErrorReason} from '../domain/catalog/catalogError';
 import {MAX_MANIFEST_BYTE_COUNT} from '../domain/catalog/catalogLimits';
 import {MANIFEST_PATH, parseManifest, type Manifest, type ManifestFile} from '../domain/catalog/manifest';
-import {getErrorMessage, isStorageFullError} from '../domain/errors/storageErrors';
+import {getErrorMessage, isStorageFullError} from '../domain/errors/errorMessages';
 
 /** Time without a byte, so a slow connection that makes progress finishes. */
 export const IDLE_TIMEOUT_MS = 20_000;

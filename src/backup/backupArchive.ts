@@ -2,7 +2,7 @@ import type {FileReader, FileStore} from '../device/fileStore';
 import {CONTENT_ENTRY_NAME, parseBackupContent, type BackupContent} from '../domain/backup/backupContent';
 import {assertWithinBackupLimit, BackupError} from '../domain/backup/backupError';
 import {listRecordPhotoPaths, omitMissingPhotos} from '../domain/backup/recordPhotos';
-import {getErrorMessage} from '../domain/errors/storageErrors';
+import {getErrorMessage} from '../domain/errors/errorMessages';
 import {readZipDirectory, type ZipEntry} from './zip/zipDirectory';
 import {readVerifiedZipEntry} from './zip/zipEntry';
 

@@ -1,6 +1,6 @@
 import {CatalogError, type CatalogErrorReason} from '../domain/catalog/catalogError';
 import type {CatalogImportResult} from '../domain/catalog/catalogMeta';
-import {isStorageFullError} from '../domain/errors/storageErrors';
+import {isStorageFullError} from '../domain/errors/errorMessages';
 
 /** Bytes and pictures count only what this run needs. */
 export interface CatalogSyncProgress {

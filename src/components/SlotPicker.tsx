@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {formatShortWeekday, getDayOfMonth} from '../domain/plan/formatDates';
+import {formatWeekdayAbbreviation, getDayOfMonth} from '../domain/plan/formatDates';
 import {listWeekDates} from '../domain/plan/planDates';
 import {
   filterBySlot,
@@ -99,7 +99,7 @@ export const SlotPicker = ({weekStart, onWeekChange, weekQuery, ...selectionProp
               maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               variant="labelMedium"
               color={date === today ? 'primary' : 'onSurfaceVariant'}>
-              {capitalizeText(formatShortWeekday(date, language))}
+              {capitalizeText(formatWeekdayAbbreviation(date, language))}
             </AppText>
             <AppText
               maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {formatWeekRange} from '../domain/plan/formatDates';
+import {formatWeekDates} from '../domain/plan/formatDates';
 import {getWeekStart, shiftWeek} from '../domain/plan/planDates';
 import {useLanguage} from '../i18n/i18n';
 import {MAX_BAR_FONT_SCALE} from '../styles/tokens';
@@ -25,7 +25,7 @@ interface Props {
 /** The name and dates of a week, between the arrows to its neighbors. */
 export const WeekSwitcher = ({weekStart, today, dishCount, onWeekChange}: Props) => {
   const {t} = useTranslation();
-  const rangeText = formatWeekRange(weekStart, today, useLanguage());
+  const rangeText = formatWeekDates(weekStart, today, useLanguage());
   const currentWeekStart = getWeekStart(today);
   const namedWeek = NAMED_WEEKS.find(({weekOffset}) => shiftWeek(currentWeekStart, weekOffset) === weekStart);
   const countText =

@@ -1,4 +1,4 @@
-import {getErrorMessage, isStorageFullError} from '../domain/errors/storageErrors';
+import {getErrorMessage, isStorageFullError} from '../domain/errors/errorMessages';
 
 /** A failure that no screen expects. Expected outcomes, such as a full slot, are results instead. */
 export interface AppError {

@@ -1,5 +1,5 @@
 import {loadAsync} from 'expo-font';
-import {deleteLeftoverFiles} from '../backup/deleteLeftoverFiles';
+import {deleteOrphanedFiles} from '../backup/deleteOrphanedFiles';
 import {ICON_FONT_ASSETS} from '../components/Icon';
 import {readCatalogMeta} from '../database/catalogRepository';
 import {openDatabase, type Database} from '../database/database';
@@ -50,7 +50,7 @@ export const startSession = async (services: Services): Promise<Session> => {
   const initialRoutes = await listInitialRoutes(database, !hasCatalog && !settings.hasSkippedDownload);
 
   // A cleanup that fails is tried again at the next launch.
-  deleteLeftoverFiles({database, files: services.files}).catch(() => undefined);
+  deleteOrphanedFiles({database, files: services.files}).catch(() => undefined);
 
   const store = createStore({...services, database}, settings);
   if (!hasCatalog) {

@@ -1,4 +1,4 @@
-import {formatDay, formatWeekRange} from './formatDates';
+import {formatDay, formatWeekDates} from './formatDates';
 
 describe('formatDay', () => {
   it.each([
@@ -10,7 +10,7 @@ describe('formatDay', () => {
   });
 });
 
-describe('formatWeekRange', () => {
+describe('formatWeekDates', () => {
   it.each([
     ['2027-01-11', 'fr', '11 – 17 janvier'],
     ['2027-01-11', 'en', 'January 11 – 17'],
@@ -19,6 +19,6 @@ describe('formatWeekRange', () => {
     ['2026-12-28', 'fr', '28 déc. 2026 – 3 janv. 2027'],
     ['2026-03-02', 'en', 'Mar 2, 2026 – Mar 8, 2026'],
   ] as const)('writes the week of %s in %s as "%s"', (weekStart, language, expectedText) => {
-    expect(formatWeekRange(weekStart, '2027-01-11', language)).toBe(expectedText);
+    expect(formatWeekDates(weekStart, '2027-01-11', language)).toBe(expectedText);
   });
 });

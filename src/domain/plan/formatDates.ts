@@ -47,12 +47,13 @@ export const formatFullDate = (date: string, language: Language): string =>
 export const formatWeekday = (date: string, language: Language): string => formatDate(date, 'EEEE', language);
 
 /** "lun." or "Mon". */
-export const formatShortWeekday = (date: string, language: Language): string => formatDate(date, 'EEE', language);
+export const formatWeekdayAbbreviation = (date: string, language: Language): string =>
+  formatDate(date, 'EEE', language);
 
 export const getDayOfMonth = (date: string): number => parseISO(date).getDate();
 
 /** "11 – 17 janvier" or "January 11 – 17", with the years unless the whole week is in the year of `today`. */
-export const formatWeekRange = (weekStart: string, today: string, language: Language): string => {
+export const formatWeekDates = (weekStart: string, today: string, language: Language): string => {
   const weekEnd = getWeekEnd(weekStart);
   const {dayAndMonth, rangeStart, rangeEnd, withYear} = PATTERNS[language];
   const formatRange = (startPattern: string, endPattern: string) =>

@@ -9,7 +9,7 @@ import {listCandidates} from '../../database/planCandidateRepository';
 import {
   listOpenSlots,
   proposeMeals,
-  rerollProposal,
+  redrawProposal,
   toPlanEntries,
   type Candidate,
   type Proposal,
@@ -172,18 +172,18 @@ describe('proposeMeals', () => {
   });
 });
 
-describe('rerollProposal', () => {
+describe('redrawProposal', () => {
   it('avoids the dishes already rejected in the slot', () => {
     const proposal = buildProposal(buildCandidate('second'), {rejectedIds: ['first']});
     const context = buildContext(['first', 'second', 'third'].map((id) => buildCandidate(id)));
 
-    expect(rerollProposal(proposal, [proposal], context)?.main.id).toBe('third');
+    expect(redrawProposal(proposal, [proposal], context)?.main.id).toBe('third');
   });
 
   it('returns null when every main course is in the week', () => {
     const proposal = buildProposal(buildCandidate('only'));
 
-    expect(rerollProposal(proposal, [proposal], buildContext([proposal.main]))).toBeNull();
+    expect(redrawProposal(proposal, [proposal], buildContext([proposal.main]))).toBeNull();
   });
 });
 

@@ -19,7 +19,7 @@ interface OpenSlot extends DatedSlot {
 export interface Proposal extends OpenSlot {
   main: Candidate;
   side: Candidate | null;
-  /** The main courses that the user has rerolled in this slot. */
+  /** The main courses that the user has rejected in this slot. */
   rejectedIds: string[];
   isDropped: boolean;
 }
@@ -164,7 +164,7 @@ export const proposeMeals = (openSlots: OpenSlot[], context: ProposalContext): P
 };
 
 /** Another proposal for the slot of `proposal`, or `null` if every main course is already in the week. */
-export const rerollProposal = (
+export const redrawProposal = (
   proposal: Proposal,
   weekProposals: Proposal[],
   context: ProposalContext,

@@ -4,7 +4,7 @@ import {AppBarAction} from '../../components/AppBar';
 import {QueryPlaceholder} from '../../components/QueryPlaceholder';
 import {Screen} from '../../components/Screen';
 import {WeekSwitcher} from '../../components/WeekSwitcher';
-import {formatWeekRange} from '../../domain/plan/formatDates';
+import {formatWeekDates} from '../../domain/plan/formatDates';
 import {getWeekStart} from '../../domain/plan/planDates';
 import type {WeekPlan} from '../../domain/plan/planEntry';
 import {formatWeekText} from '../../domain/sharing/formatWeekText';
@@ -39,7 +39,7 @@ export const PlannerScreen = (screenProps: TabScreenProps<'Planner'>) => {
   const shareWeek = (sharedPlan: WeekPlan) => {
     const text = formatWeekText(sharedPlan, {
       language,
-      title: t('plan.shared.title', {weekRange: formatWeekRange(sharedPlan.weekStart, today, language)}),
+      title: t('plan.shared.title', {weekRange: formatWeekDates(sharedPlan.weekStart, today, language)}),
       formatMeal: (slot, dishNames) => t('plan.shared.meal', {slot: t(`mealSlot.${slot}`), dishNames}),
     });
     void dispatch(shareText(text));

@@ -12,12 +12,12 @@ import {ProposalRow} from './ProposalRow';
 interface Props {
   proposals: Proposal[];
   onPress: (proposal: Proposal) => void;
-  onReroll: (proposal: Proposal) => void;
+  onRedraw: (proposal: Proposal) => void;
   onToggleDropped: (proposal: Proposal) => void;
 }
 
 /** One card a day. */
-export const ProposalList = ({proposals, onPress, onReroll, onToggleDropped}: Props) => {
+export const ProposalList = ({proposals, onPress, onRedraw, onToggleDropped}: Props) => {
   const {t} = useTranslation();
   const language = useLanguage();
   return (
@@ -40,7 +40,7 @@ export const ProposalList = ({proposals, onPress, onReroll, onToggleDropped}: Pr
                   key={proposal.slot}
                   proposal={proposal}
                   onPress={() => onPress(proposal)}
-                  onReroll={() => onReroll(proposal)}
+                  onRedraw={() => onRedraw(proposal)}
                   onToggleDropped={() => onToggleDropped(proposal)}
                 />
               ))}

@@ -15,11 +15,11 @@ const MIN_WIDTH_FOR_BUTTON_ROW = 340;
 interface Props {
   proposal: Proposal;
   onPress: () => void;
-  onReroll: () => void;
+  onRedraw: () => void;
   onToggleDropped: () => void;
 }
 
-export const ProposalRow = ({proposal, onPress, onReroll, onToggleDropped}: Props) => {
+export const ProposalRow = ({proposal, onPress, onRedraw, onToggleDropped}: Props) => {
   const {t} = useTranslation();
   const {width, fontScale} = useWindowDimensions();
   const {slot, main, side, isDropped} = proposal;
@@ -55,8 +55,8 @@ export const ProposalRow = ({proposal, onPress, onReroll, onToggleDropped}: Prop
         <IconButton
           icon="shuffle-variant"
           color="primary"
-          label={t('proposal.reroll', {slotLabel})}
-          onPress={onReroll}
+          label={t('proposal.redraw', {slotLabel})}
+          onPress={onRedraw}
         />
         <IconButton
           icon={isDropped ? 'undo-variant' : 'close'}

@@ -9,7 +9,7 @@ import {isSameSlot, type WeekPlan} from '../../domain/plan/planEntry';
 import {
   listOpenSlots,
   proposeMeals,
-  rerollProposal,
+  redrawProposal,
   toPlanEntries,
   type Candidate,
   type Proposal,
@@ -41,8 +41,8 @@ export const WeekProposal = ({weekPlan: {weekStart, dishes}, candidates, navigat
   const replaceProposal = (replacement: Proposal) =>
     setProposals(proposals.map((proposal) => (isSameSlot(proposal, replacement) ? replacement : proposal)));
 
-  const rerollSlot = (proposal: Proposal) => {
-    const replacement = rerollProposal(proposal, proposals, context);
+  const redrawSlot = (proposal: Proposal) => {
+    const replacement = redrawProposal(proposal, proposals, context);
     if (replacement) {
       replaceProposal(replacement);
     } else {
@@ -105,7 +105,7 @@ export const WeekProposal = ({weekPlan: {weekStart, dishes}, candidates, navigat
       <ProposalList
         proposals={proposals}
         onPress={({main}) => navigation.navigate('Recipe', {recipeId: main.id})}
-        onReroll={rerollSlot}
+        onRedraw={redrawSlot}
         onToggleDropped={(proposal) => replaceProposal({...proposal, isDropped: !proposal.isDropped})}
       />
     </Screen>

@@ -1,7 +1,7 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components/Screen';
-import {formatShortWeekday, getDayOfMonth} from '../../domain/plan/formatDates';
+import {formatWeekdayAbbreviation, getDayOfMonth} from '../../domain/plan/formatDates';
 import {useLanguage} from '../../i18n/i18n';
 import type {StackScreenProps} from '../../navigation/routes';
 import {useAddToPlan} from '../../redux/hooks/useAddToPlan';
@@ -33,7 +33,7 @@ export const RecipePickerScreen = ({navigation, route}: StackScreenProps<'Recipe
     <Screen
       title={t('search.pickerTitle', {
         slot: t(`mealSlot.${slot}`),
-        day: `${formatShortWeekday(date, language)} ${getDayOfMonth(date)}`,
+        day: `${formatWeekdayAbbreviation(date, language)} ${getDayOfMonth(date)}`,
       })}
       onClose={navigation.goBack}
       keyboardBehavior="resize">

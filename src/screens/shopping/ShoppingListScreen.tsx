@@ -8,7 +8,7 @@ import {MessageState} from '../../components/MessageState';
 import {ProgressBar} from '../../components/ProgressBar';
 import {QueryPlaceholder} from '../../components/QueryPlaceholder';
 import {Screen} from '../../components/Screen';
-import {formatWeekRange} from '../../domain/plan/formatDates';
+import {formatWeekDates} from '../../domain/plan/formatDates';
 import {formatShoppingText} from '../../domain/sharing/formatShoppingText';
 import {useLanguage} from '../../i18n/i18n';
 import type {StackScreenProps} from '../../navigation/routes';
@@ -26,7 +26,7 @@ export const ShoppingListScreen = ({route, navigation}: StackScreenProps<'Shoppi
   const language = useLanguage();
   const dispatch = useAppDispatch();
   const {weekStart} = route.params;
-  const weekRange = formatWeekRange(weekStart, useToday(), language);
+  const weekRange = formatWeekDates(weekStart, useToday(), language);
   const {sections, query} = useShoppingSections(weekStart);
   const [addedItemCount, setAddedItemCount] = useState(0);
 

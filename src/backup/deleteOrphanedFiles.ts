@@ -6,7 +6,7 @@ import {deleteBackupFiles, enqueueDataTask, type BackupServices} from './backupS
  * Deletes the last backup file, and any photo that a killed app wrote without recording it. Call it only at
  * launch: later, a photo that no row uses may be one that the editor is about to save.
  */
-export const deleteLeftoverFiles = ({database, files}: BackupServices): Promise<void> =>
+export const deleteOrphanedFiles = ({database, files}: BackupServices): Promise<void> =>
   enqueueDataTask(async () => {
     for (const photoPath of await filterUnusedPhotos(database, await files.listFiles(PHOTO_DIRECTORY))) {
       await files.deleteFile(photoPath);
