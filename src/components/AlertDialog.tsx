@@ -5,19 +5,13 @@ import {Modal, Portal} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAppTheme} from '../styles/theme';
 import {radii, spacing} from '../styles/tokens';
-import {AppText} from './AppText';
-import type {IconName} from './Icon';
-import {IconDisc} from './IconDisc';
 import {useOverlay} from './overlays';
-import {useAnnouncement} from './useAnnouncement';
+import {StatusHeading, type StatusContent} from './StatusHeading';
 import {useIsPastDoubleTap} from './useIsPastDoubleTap';
 
 const MAX_WIDTH = 400;
 
-interface Props {
-  icon: IconName;
-  title: string;
-  message: string;
+interface Props extends StatusContent {
   /** Called on a tap outside and on the hardware Back button. */
   onDismiss: () => void;
   /** Buttons, stacked with the main one first. */
@@ -25,14 +19,13 @@ interface Props {
 }
 
 /** Render it only while it should show: a portal that mounts later is drawn above earlier ones. */
-export const AlertDialog = ({icon, title, message, onDismiss, children}: Props) => {
+export const AlertDialog = ({onDismiss, children, ...content}: Props) => {
   const {t} = useTranslation();
   const {colors} = useAppTheme();
   const {width, height} = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isPastDoubleTap = useIsPastDoubleTap();
   useOverlay(true, onDismiss);
-  useAnnouncement(`${title}. ${message}`, {announcesOnMount: true});
   // On iOS, Paper nests two views, and a percentage would apply to the content's own size.
   const sizeStyle = {width: Math.min(0.88 * width, MAX_WIDTH), maxHeight: 0.9 * (height - insets.top - insets.bottom)};
   return (
@@ -44,15 +37,9 @@ export const AlertDialog = ({icon, title, message, onDismiss, children}: Props) 
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('common.close')}
         contentContainerStyle={[styles.dialog, sizeStyle, {backgroundColor: colors.elevation.level3}]}>
-        <View role="alertdialog" aria-label={title} style={styles.frame}>
+        <View role="alertdialog" aria-label={content.title} style={styles.frame}>
           <ScrollView contentContainerStyle={styles.content}>
-            <IconDisc icon={icon} size={56} />
-            <AppText role="heading" variant="headlineMedium" style={styles.centered}>
-              {title}
-            </AppText>
-            <AppText color="onSurfaceVariant" style={styles.centered}>
-              {message}
-            </AppText>
+            <StatusHeading {...content} discSize={56} />
           </ScrollView>
           <View testID="dialog-actions" style={[styles.actions, {pointerEvents: isPastDoubleTap ? 'auto' : 'none'}]}>
             {children}
@@ -66,7 +53,6 @@ export const AlertDialog = ({icon, title, message, onDismiss, children}: Props) 
 const styles = StyleSheet.create({
   dialog: {alignSelf: 'center', borderRadius: radii.sheet},
   frame: {flexShrink: 1},
-  content: {alignItems: 'center', gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.sm},
-  centered: {textAlign: 'center'},
+  content: {paddingHorizontal: spacing.xl, paddingTop: spacing.lg},
   actions: {gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.md, paddingBottom: spacing.lg},
 });

@@ -8,13 +8,13 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {Screen} from '../../components/Screen';
+import {StatusHeading} from '../../components/StatusHeading';
 import {formatMegabytes} from '../../domain/text/formatMegabytes';
 import {useLanguage} from '../../i18n/i18n';
 import {useAppDispatch} from '../../redux/hooks/storeHooks';
 import {saveBackupFile, shareBackupFile} from '../../redux/thunks/backupThunks';
 import {spacing} from '../../styles/tokens';
 import {pageStyles} from './pageStyles';
-import {StatusHeading} from './StatusHeading';
 import {useTransfer} from './useTransfer';
 
 /** The finished file, and the two ways to get it out of the app. */

@@ -5,6 +5,7 @@ import type {ExportedBackup} from '../../backup/exportBackup';
 import {Button} from '../../components/Button';
 import {QueryPlaceholder} from '../../components/QueryPlaceholder';
 import {Screen} from '../../components/Screen';
+import {StatusHeading} from '../../components/StatusHeading';
 import type {BackupRefusal} from '../../domain/backup/backupError';
 import type {StackScreenProps} from '../../navigation/routes';
 import {useGetPersonalDataCountsQuery} from '../../redux/endpoints/personalDataEndpoints';
@@ -14,7 +15,6 @@ import {BackupFileView} from './BackupFileView';
 import {DataSummary} from './DataSummary';
 import {pageStyles} from './pageStyles';
 import {RefusalState} from './RefusalState';
-import {StatusHeading} from './StatusHeading';
 import {TransferState} from './TransferState';
 import {useTransfer} from './useTransfer';
 

@@ -6,6 +6,7 @@ import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {IconButton} from '../../components/IconButton';
+import {StatusHeading} from '../../components/StatusHeading';
 import {MAX_NOTE_LENGTH} from '../../domain/note/note';
 import {formatFullDate} from '../../domain/plan/formatDates';
 import {MAX_ENTRIES_PER_SLOT} from '../../domain/plan/planEntry';
@@ -15,7 +16,6 @@ import type {RestoredBackup} from '../../redux/thunks/backupThunks';
 import {shareText} from '../../redux/thunks/deviceThunks';
 import {spacing} from '../../styles/tokens';
 import {DataSummary} from './DataSummary';
-import {StatusHeading} from './StatusHeading';
 import {useTransfer} from './useTransfer';
 
 interface ReportItem {

@@ -5,6 +5,7 @@ import type {PickedBackup} from '../../backup/pickBackup';
 import {Button} from '../../components/Button';
 import {MessageState} from '../../components/MessageState';
 import {Screen} from '../../components/Screen';
+import {StatusHeading} from '../../components/StatusHeading';
 import type {BackupRefusal} from '../../domain/backup/backupError';
 import {formatFullDate} from '../../domain/plan/formatDates';
 import {toLocalDate} from '../../domain/plan/planDates';
@@ -21,7 +22,6 @@ import {DataSummary} from './DataSummary';
 import {pageStyles} from './pageStyles';
 import {RefusalState} from './RefusalState';
 import {RestoreReportList} from './RestoreReportList';
-import {StatusHeading} from './StatusHeading';
 import {TransferState} from './TransferState';
 import {useTransfer} from './useTransfer';
 
